@@ -1,0 +1,60 @@
+import { z } from "zod";
+
+import { idSchema, instantSchema, localDateSchema, localTimeSchema } from "./primitives";
+
+export const medicationClassSchema = z.enum([
+  "biologic",
+  "immunomodulator",
+  "steroid",
+  "supportive",
+  "other",
+]);
+export type MedicationClass = z.infer<typeof medicationClassSchema>;
+
+export const medicationPhaseSchema = z.object({
+  startDate: localDateSchema,
+  /** Inclusive. */
+  endDate: localDateSchema.optional(),
+  dose: z.number().positive(),
+  unit: z.string().min(1).max(20),
+  scheduleType: z.enum(["daily", "interval", "asNeeded"]),
+  times: z.array(localTimeSchema),
+  /** Counted from `startDate`. */
+  intervalDays: z.int().min(1).optional(),
+});
+export type MedicationPhase = z.infer<typeof medicationPhaseSchema>;
+
+export const medicationSchema = z.object({
+  id: idSchema,
+  name: z.string().min(1).max(80),
+  /** The generic name in the bundled list, when the name came from a suggestion. */
+  externalRef: z.string().optional(),
+  class: medicationClassSchema,
+  phases: z.array(medicationPhaseSchema),
+  /** False once stopped. The phases alone decide which doses are scheduled. */
+  active: z.boolean(),
+  /** A dose scheduled before this instant is never missed. */
+  createdAt: instantSchema,
+});
+export type Medication = z.infer<typeof medicationSchema>;
+
+export const doseStatusSchema = z.enum(["pending", "taken", "skipped", "missed"]);
+export type DoseStatus = z.infer<typeof doseStatusSchema>;
+
+/** A dose is identified by `medicationId`, `date` and `time`, which are the scheduled ones. */
+export const doseEventSchema = z.object({
+  id: idSchema,
+  medicationId: idSchema,
+  date: localDateSchema,
+  time: localTimeSchema,
+  scheduledAt: instantSchema,
+  status: doseStatusSchema,
+  dose: z.number().positive(),
+  unit: z.string().min(1).max(20),
+  actedAt: instantSchema.optional(),
+  /** The local date of `actedAt`. It differs from `date` for a late or early dose. */
+  actedDate: localDateSchema.optional(),
+  snoozedUntil: instantSchema.optional(),
+  injectionSite: z.string().max(40).optional(),
+});
+export type DoseEvent = z.infer<typeof doseEventSchema>;

@@ -1,0 +1,14 @@
+import { z } from "zod";
+
+import { idSchema, instantSchema, localDateSchema, relativePathSchema } from "./primitives";
+
+export const reportSchema = z.object({
+  id: idSchema,
+  createdAt: instantSchema,
+  rangeStart: localDateSchema,
+  rangeEnd: localDateSchema,
+  /** Null once the PDF is deleted. A counted report stays, because deleting refunds nothing. */
+  filePath: relativePathSchema.nullable(),
+  countedFree: z.boolean(),
+});
+export type Report = z.infer<typeof reportSchema>;

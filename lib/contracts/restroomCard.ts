@@ -1,0 +1,4 @@
+import { z } from "zod";
+
+export const restroomCardSettingsSchema = z.object({ language: z.string() });
+export type RestroomCardSettings = z.infer<typeof restroomCardSettingsSchema>;

@@ -1,0 +1,44 @@
+import type { AppLifecycle } from "./AppLifecycle";
+import type { BackupFiles } from "./BackupFiles";
+import type { BillingService } from "./BillingService";
+import type { ClinicBackend } from "./ClinicBackend";
+import type { Clock } from "./Clock";
+import type { Connectivity } from "./Connectivity";
+import type { CrashReporter } from "./CrashReporter";
+import type { DeviceInfo } from "./DeviceInfo";
+import type { Dialogs } from "./Dialogs";
+import type { FileSharing } from "./FileSharing";
+import type { Haptics } from "./Haptics";
+import type { HealthData } from "./HealthData";
+import type { IdGenerator } from "./IdGenerator";
+import type { KeyValueStore } from "./KeyValueStore";
+import type { Links } from "./Links";
+import type { MediaPicker } from "./MediaPicker";
+import type { MediaStore } from "./MediaStore";
+import type { Notifications } from "./Notifications";
+import type { PdfPrinter } from "./PdfPrinter";
+import type { ScreenWakeLock } from "./ScreenWakeLock";
+
+/** Every outside capability. An entry point builds one and hands it to `registerApp`. */
+export type AppServices = {
+  backupFiles: BackupFiles;
+  billing: BillingService;
+  clinicBackend: ClinicBackend;
+  clock: Clock;
+  connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  deviceInfo: DeviceInfo;
+  dialogs: Dialogs;
+  fileSharing: FileSharing;
+  haptics: Haptics;
+  healthData: HealthData;
+  idGenerator: IdGenerator;
+  keyValueStore: KeyValueStore;
+  lifecycle: AppLifecycle;
+  links: Links;
+  mediaPicker: MediaPicker;
+  mediaStore: MediaStore;
+  notifications: Notifications;
+  pdfPrinter: PdfPrinter;
+  screenWakeLock: ScreenWakeLock;
+};

@@ -1,0 +1,4 @@
+export type Haptics = {
+  /** The feedback after a durable save. */
+  playSuccess(): void;
+};
