@@ -1,0 +1,87 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "./Button";
+import { Text } from "./Text";
+import { GAP, RADII, SCREEN_INSET, TAB_BAR_HEIGHT } from "./theme/metrics";
+import { createStyles } from "./theme/ThemeContext";
+
+export type SnackbarMessage = {
+  text: string;
+  actions?: { label: string; onPress: () => void }[];
+};
+
+const DISPLAY_DURATION_MS = 7000;
+
+const SnackbarContext = createContext<(message: SnackbarMessage | null) => void>(() => undefined);
+
+/** Returns the function that shows a message above the tab bar. Null hides the current one. */
+export function useSnackbar(): (message: SnackbarMessage | null) => void {
+  return useContext(SnackbarContext);
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [message, setMessage] = useState<SnackbarMessage | null>(null);
+
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(() => setMessage(null), DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  return (
+    <SnackbarContext value={setMessage}>
+      {children}
+      {message && (
+        <View
+          aria-live="polite"
+          style={[styles.snackbar, { bottom: insets.bottom + TAB_BAR_HEIGHT + 2 * GAP }]}
+        >
+          <Text style={styles.text}>{message.text}</Text>
+          {message.actions?.map(({ label, onPress }) => (
+            <Button
+              key={label}
+              variant="text"
+              label={label}
+              onPress={() => {
+                setMessage(null);
+                onPress();
+              }}
+            />
+          ))}
+        </View>
+      )}
+    </SnackbarContext>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  snackbar: {
+    position: "absolute",
+    left: SCREEN_INSET,
+    right: SCREEN_INSET,
+    paddingLeft: 16,
+    paddingRight: 8,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.tabBar,
+    boxShadow: colors.floatingShadow,
+    pointerEvents: "box-none",
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 14, paddingRight: 8 },
+}));
