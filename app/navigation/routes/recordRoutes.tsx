@@ -1,0 +1,4 @@
+export type RecordParams = { AppointmentDetail: { appointmentId: string } };
+export type RecordsTabParams = undefined;
+
+export const recordRoutes = <></>;

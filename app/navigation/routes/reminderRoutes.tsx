@@ -1,0 +1,3 @@
+export type ReminderParams = { ReminderSettings: undefined };
+
+export const reminderRoutes = <></>;

@@ -1,0 +1,3 @@
+export type ReportParams = { ReportBuilder: undefined; Paywall: undefined };
+
+export const reportRoutes = <></>;

@@ -1,0 +1,3 @@
+export type TrendParams = { MetricDetail: { metricKey: string } };
+
+export const trendRoutes = <></>;

@@ -1,0 +1,3 @@
+export type WearableParams = { WearableSetup: undefined; FlareRisk: undefined };
+
+export const wearableRoutes = <></>;

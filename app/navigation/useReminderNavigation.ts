@@ -1,0 +1,2 @@
+/** Opens the screen that a tapped reminder points to. */
+export function useReminderNavigation(): void {}

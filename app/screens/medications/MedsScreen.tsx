@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+
+import { TabScreen } from "@/app/navigation/TabScreen";
+import { useTranslate } from "@/lib/i18n/useTranslate";
+
+export function MedsScreen(): ReactElement {
+  const t = useTranslate();
+  return (
+    <TabScreen title={t("common.tabs.Meds")} subtitle="">
+      {null}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function WearableSection(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function NotificationOverlay(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { BackupFiles } from "@/lib/ports/BackupFiles";
+
+export function createPreviewBackupFiles(): BackupFiles {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaPicker } from "@/lib/ports/MediaPicker";
+
+export function createPreviewMediaPicker(): MediaPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaStore } from "@/lib/ports/MediaStore";
+
+export function createPreviewMediaStore(): MediaStore {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PdfPrinter } from "@/lib/ports/PdfPrinter";
+
+export function createPreviewPdfPrinter(): PdfPrinter {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { FeatureTasks } from "@/lib/features/shell/FeatureTasks";
+
+export const privacyTasks: FeatureTasks = {};

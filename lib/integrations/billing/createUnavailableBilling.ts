@@ -1,0 +1,5 @@
+import type { BillingService } from "@/lib/ports/BillingService";
+
+export function createUnavailableBilling(): BillingService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScreenWakeLock } from "@/lib/ports/ScreenWakeLock";
+
+export function createExpoScreenWakeLock(): ScreenWakeLock {
+  return {};
+}

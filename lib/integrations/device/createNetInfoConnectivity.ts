@@ -1,0 +1,5 @@
+import type { Connectivity } from "@/lib/ports/Connectivity";
+
+export function createNetInfoConnectivity(): Connectivity {
+  return {};
+}

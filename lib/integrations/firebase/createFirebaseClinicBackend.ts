@@ -1,0 +1,5 @@
+import type { ClinicBackend } from "@/lib/ports/ClinicBackend";
+
+export function createFirebaseClinicBackend(): ClinicBackend {
+  return {};
+}

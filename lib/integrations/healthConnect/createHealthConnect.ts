@@ -1,0 +1,5 @@
+import type { HealthData } from "@/lib/ports/HealthData";
+
+export function createHealthConnect(): HealthData {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifications } from "@/lib/ports/Notifications";
+
+export function createExpoNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileSharing } from "@/lib/ports/FileSharing";
+
+export function createExpoFileSharing(): FileSharing {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { BackupFiles } from "@/lib/ports/BackupFiles";
+
+export class FakeBackupFiles implements BackupFiles {}

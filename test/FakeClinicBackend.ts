@@ -1,0 +1,3 @@
+import type { ClinicBackend } from "@/lib/ports/ClinicBackend";
+
+export class FakeClinicBackend implements ClinicBackend {}

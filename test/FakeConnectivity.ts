@@ -1,0 +1,3 @@
+import type { Connectivity } from "@/lib/ports/Connectivity";
+
+export class FakeConnectivity implements Connectivity {}

@@ -1,0 +1,3 @@
+import type { FileSharing } from "@/lib/ports/FileSharing";
+
+export class FakeFileSharing implements FileSharing {}

@@ -1,0 +1,3 @@
+import type { HealthData } from "@/lib/ports/HealthData";
+
+export class FakeHealthData implements HealthData {}

@@ -1,0 +1,3 @@
+import type { MediaPicker } from "@/lib/ports/MediaPicker";
+
+export class FakeMediaPicker implements MediaPicker {}

@@ -1,0 +1,3 @@
+import type { MediaStore } from "@/lib/ports/MediaStore";
+
+export class FakeMediaStore implements MediaStore {}

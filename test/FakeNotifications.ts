@@ -1,0 +1,3 @@
+import type { Notifications } from "@/lib/ports/Notifications";
+
+export class FakeNotifications implements Notifications {}

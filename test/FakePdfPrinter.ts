@@ -1,0 +1,3 @@
+import type { PdfPrinter } from "@/lib/ports/PdfPrinter";
+
+export class FakePdfPrinter implements PdfPrinter {}

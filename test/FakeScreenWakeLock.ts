@@ -1,0 +1,3 @@
+import type { ScreenWakeLock } from "@/lib/ports/ScreenWakeLock";
+
+export class FakeScreenWakeLock implements ScreenWakeLock {}
