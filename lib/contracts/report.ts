@@ -12,3 +12,6 @@ export const reportSchema = z.object({
   countedFree: z.boolean(),
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** A report whose PDF has not been deleted. */
+export type StoredReport = Report & { filePath: string };

@@ -1,1 +1,15 @@
-export type PdfPrinter = object;
+/** In points, 72 to the inch. */
+export type PaperSize = { width: number; height: number };
+
+export type PrintJob = {
+  /** A complete document. It is rendered without scripts, and its `@page` rule sets the margins. */
+  html: string;
+  paperSize: PaperSize;
+  /** Where the PDF is stored, relative to the document directory. */
+  path: string;
+};
+
+export type PdfPrinter = {
+  /** Resolves once the complete PDF is at `path`. A rejection leaves nothing there. */
+  printToFile(job: PrintJob): Promise<void>;
+};
