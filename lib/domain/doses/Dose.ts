@@ -1,0 +1,34 @@
+import type { DoseEvent, DoseStatus, ScheduleType } from "@/lib/contracts/medication";
+import { HOUR_MS, type LocalDate } from "@/lib/time/localDate";
+import type { LocalTime } from "@/lib/time/zonedTime";
+
+import type { ScheduledDose } from "./listScheduledDoses";
+
+export const MISSED_AFTER_MS = 12 * HOUR_MS;
+export const SNOOZE_MINUTES = 30;
+
+/** The scheduled date and time, which stay the same in every time zone. */
+export type DoseIdentity = { medicationId: string; date: LocalDate; time: LocalTime };
+
+/** A scheduled or recorded dose, with its status at one instant. */
+export type Dose = DoseIdentity &
+  ScheduledDose & {
+    unit: string;
+    scheduleType: ScheduleType;
+    status: DoseStatus;
+    event?: DoseEvent;
+  };
+
+export function getDoseKey({ medicationId, date, time }: DoseIdentity): string {
+  return `${date} ${time} ${medicationId}`;
+}
+
+/** True for taken and skipped, which only the user can set. */
+export function isRecorded({ status }: { status: DoseStatus }): boolean {
+  return status === "taken" || status === "skipped";
+}
+
+/** The date on which the dose was really taken. It differs from `date` when late or early. */
+export function getTakenDate(event: DoseEvent): LocalDate {
+  return event.actedDate ?? event.date;
+}
