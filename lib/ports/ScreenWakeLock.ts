@@ -1,1 +1,4 @@
-export type ScreenWakeLock = object;
+export type ScreenWakeLock = {
+  /** Keeps the screen on until the returned function is called. */
+  acquire(): () => void;
+};
