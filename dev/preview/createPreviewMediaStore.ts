@@ -10,7 +10,7 @@ export function createPreviewMediaStore(): MediaStore {
     async save(uri) {
       if (isMediaSaveFailing.getValue()) throw new Error("Save failed: isMediaSaveFailing=true");
       const content = await (await fetch(uri)).blob();
-      const extension = content.type === "application/pdf" ? "pdf" : "jpg";
+      const extension = content.type === "image/jpeg" ? "jpg" : content.type.split("/")[1];
       const path = `media/${crypto.randomUUID()}.${extension}`;
       await previewFiles.writeFile(path, content);
       return path;

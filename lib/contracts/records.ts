@@ -2,6 +2,11 @@ import { z } from "zod";
 
 import { idSchema, localDateSchema, localTimeSchema, relativePathSchema } from "./primitives";
 
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_TAG_LENGTH = 40;
+export const MAX_NOTES_LENGTH = 4000;
+export const MAX_QUESTION_LENGTH = 300;
+
 export const labTestSchema = z.enum([
   "calprotectin",
   "crp",
@@ -18,16 +23,18 @@ export const labValueSchema = z.object({
   test: labTestSchema,
   value: z.number().min(0),
   comparator: z.enum(["<", ">"]).optional(),
+  /** The symbol of the unit that the result was typed in, when that is not the canonical unit. */
+  enteredUnit: z.string().max(16).optional(),
 });
 export type LabValue = z.infer<typeof labValueSchema>;
 
 export const labReportSchema = z.object({
   id: idSchema,
   date: localDateSchema,
-  title: z.string().min(1).max(80),
-  tags: z.array(z.string().min(1).max(40)),
+  title: z.string().min(1).max(MAX_TITLE_LENGTH),
+  tags: z.array(z.string().min(1).max(MAX_TAG_LENGTH)),
   filePaths: z.array(relativePathSchema),
-  notes: z.string().max(4000),
+  notes: z.string().max(MAX_NOTES_LENGTH),
   values: z.array(labValueSchema),
 });
 export type LabReport = z.infer<typeof labReportSchema>;
@@ -36,9 +43,9 @@ export const appointmentSchema = z.object({
   id: idSchema,
   date: localDateSchema,
   time: localTimeSchema,
-  clinicianRole: z.string().min(1).max(80),
-  notes: z.string().max(4000),
-  questions: z.array(z.string().min(1).max(300)),
+  clinicianRole: z.string().min(1).max(MAX_TITLE_LENGTH),
+  notes: z.string().max(MAX_NOTES_LENGTH),
+  questions: z.array(z.string().min(1).max(MAX_QUESTION_LENGTH)),
   photoPaths: z.array(relativePathSchema),
   hasReminder: z.boolean(),
 });

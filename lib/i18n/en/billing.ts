@@ -1,4 +1,5 @@
 export const billing = {
+  title: "Your plan",
   quota: {
     premium: "Unlimited reports",
     trial_one: "Unlimited reports for {{count}} more day",
@@ -6,5 +7,53 @@ export const billing = {
     free_one: "{{count}} free report left",
     free_other: "{{count}} free reports left",
     exhausted: "Next free report on {{date}}",
+  },
+  statusNames: { trial: "Free trial", free: "Free plan", premium: "Premium" },
+  trialDaysLeft_one: "{{count}} day left in your trial",
+  trialDaysLeft_other: "{{count}} days left in your trial",
+  trialDetail:
+    "Reports are unlimited for now. Afterward you get {{freeCount}} free reports a year, and nothing is charged.",
+  noReportsLeft: "You’ve used your free reports",
+  freeDetail: "You get {{freeCount}} free reports in any 365 days.",
+  refillDetail: "Your next free report arrives on {{date}}.",
+  subscriptionDetail: "{{plan}} plan, paid through {{date}}.",
+  lifetimeDetail: "Lifetime plan. There is nothing more to pay.",
+  plansTitle: "Premium: unlimited reports",
+  plans: {
+    monthly: {
+      name: "Monthly",
+      terms: "Renews each month until you cancel",
+      action: "Subscribe for {{price}} a month",
+    },
+    annual: {
+      name: "Annual",
+      terms: "Renews each year until you cancel",
+      action: "Subscribe for {{price}} a year",
+    },
+    lifetime: { name: "Lifetime", terms: "One payment", action: "Buy for {{price}}" },
+  },
+  loadingPlans: "Loading prices…",
+  plansUnreachable: "The store can’t be reached",
+  plansUnreachableHint: "Your plan has not changed. Check your connection to see prices.",
+  notOnSale: "Purchases are not available in this version of Ebbline.",
+  restore: "Restore a purchase",
+  manage: "Manage in Google Play",
+  manageFailed: "Google Play could not be opened.",
+  results: {
+    purchased: "Thank you. Your reports are now unlimited.",
+    restored: "Premium is restored.",
+    pending: "Your payment is still being processed. Premium starts as soon as it goes through.",
+    notFound: "This Google account has no active Ebbline purchase.",
+    unavailable: "This version of Ebbline can’t make or restore purchases.",
+    unreachable: "The store can’t be reached, so your plan has not changed.",
+    notCached:
+      "The store confirmed your purchase, but this phone could not save it. Free up some space, then choose Restore a purchase.",
+  },
+  alwaysFree: {
+    title: "Free on every plan",
+    tracking: "Check-ins, medicines, reminders and trends",
+    records: "Labs, appointments and the restroom card",
+    pastReports: "Opening and sharing reports you already made",
+    data: "Backing up, exporting and deleting your data",
   },
 } as const;

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { useTranslate } from "@/lib/i18n/useTranslate";
+import { Button } from "@/lib/ui/Button";
+import { Notice } from "@/lib/ui/Notice";
+
+import type { Paywall } from "./usePaywall";
+
+export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
+  const t = useTranslate();
+  const { offers, selectedPlan, sendRequest, pendingRequest, notice } = paywall;
+  const price = offers.data?.find(({ plan }) => plan === selectedPlan)?.price;
+  return (
+    <>
+      {notice && <Notice tone={notice.tone} message={notice.message} />}
+      {notice?.retry && <Button label={t("common.retry")} onPress={notice.retry} />}
+      {!notice?.retry && price ? (
+        <Button
+          label={t(`billing.plans.${selectedPlan}.action`, { price })}
+          isPending={pendingRequest === selectedPlan}
+          onPress={() => sendRequest(selectedPlan)}
+        />
+      ) : null}
+      <Button
+        variant="text"
+        label={t("billing.restore")}
+        isPending={pendingRequest === "restore"}
+        onPress={() => sendRequest("restore")}
+      />
+    </>
+  );
+}
