@@ -1,7 +1,9 @@
+import type { DoseEvent } from "@/lib/contracts/medication";
 import { isRecorded, SNOOZE_MINUTES, type DoseIdentity } from "@/lib/domain/doses/Dose";
 import { MINUTE_MS } from "@/lib/time/localDate";
-import { toInstant } from "@/lib/time/zonedTime";
+import { toEpochMs, toInstant, type LocalDateTime } from "@/lib/time/zonedTime";
 
+import { runTransaction } from "../storage/runTransaction";
 import type { AppThunk } from "../store";
 import { changeDoses, type DoseChange } from "./changeDoses";
 
@@ -35,5 +37,47 @@ export function snoozeDoses({
     if (isRecorded(event) || isSnoozed) return null;
     const snoozedUntil = toInstant(now + SNOOZE_MINUTES * MINUTE_MS);
     return { ...event, status: "pending", snoozedUntil };
+  });
+}
+
+/** What the user says about a dose afterwards. `takenAt` is the real local date and time. */
+export type DoseCorrection =
+  | { status: "skipped" }
+  | { status: "taken"; takenAt: LocalDateTime; dose?: number; injectionSite?: string | undefined };
+
+export function correctDose(
+  identity: DoseIdentity,
+  correction: DoseCorrection,
+): AppThunk<Promise<DoseChange[]>> {
+  return changeDoses([identity], (storedEvent, { now, today, timeZone }) => {
+    const event = { ...storedEvent, status: correction.status, snoozedUntil: undefined };
+    if (correction.status === "skipped") {
+      return { ...event, actedAt: toInstant(now), actedDate: today, injectionSite: undefined };
+    }
+    const { takenAt, dose = event.dose, injectionSite } = correction;
+    return {
+      ...event,
+      dose,
+      injectionSite,
+      actedAt: toInstant(toEpochMs(takenAt, timeZone)),
+      actedDate: takenAt.date,
+      isScheduleReviewed: takenAt.date === event.actedDate ? event.isScheduleReviewed : undefined,
+    };
+  });
+}
+
+/** Removes what was recorded, so that a scheduled dose is pending or missed again. */
+export function clearDose(event: DoseEvent): AppThunk<Promise<void>> {
+  return runTransaction((transaction) => transaction.removeRecords("doseEvents", [event]));
+}
+
+export function undoDoseChanges(changes: readonly DoseChange[]): AppThunk<Promise<void>> {
+  return runTransaction(async (transaction) => {
+    const medications = await transaction.readDocument("medications");
+    for (const { event, previousEvent } of changes) {
+      if (!medications.some(({ id }) => id === event.medicationId)) continue;
+      if (previousEvent) await transaction.putRecords("doseEvents", [previousEvent]);
+      else await transaction.removeRecords("doseEvents", [event]);
+    }
   });
 }

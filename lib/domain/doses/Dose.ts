@@ -1,11 +1,13 @@
 import type { DoseEvent, DoseStatus, ScheduleType } from "@/lib/contracts/medication";
-import { HOUR_MS, type LocalDate } from "@/lib/time/localDate";
+import { addDays, HOUR_MS, type LocalDate } from "@/lib/time/localDate";
 import type { LocalTime } from "@/lib/time/zonedTime";
 
 import type { ScheduledDose } from "./listScheduledDoses";
 
 export const MISSED_AFTER_MS = 12 * HOUR_MS;
 export const SNOOZE_MINUTES = 30;
+/** An interval dose can be recorded this many days before its scheduled date. */
+export const MAX_EARLY_DAY_COUNT = 14;
 
 /** The scheduled date and time, which stay the same in every time zone. */
 export type DoseIdentity = { medicationId: string; date: LocalDate; time: LocalTime };
@@ -31,4 +33,9 @@ export function isRecorded({ status }: { status: DoseStatus }): boolean {
 /** The date on which the dose was really taken. It differs from `date` when late or early. */
 export function getTakenDate(event: DoseEvent): LocalDate {
   return event.actedDate ?? event.date;
+}
+
+/** A daily dose can be recorded from its own date on, and an interval dose some days earlier. */
+export function canRecordDose(dose: Dose, today: LocalDate): boolean {
+  return dose.date <= addDays(today, dose.scheduleType === "interval" ? MAX_EARLY_DAY_COUNT : 0);
 }

@@ -1,7 +1,7 @@
-import type { Medication, MedicationPhase } from "@/lib/contracts/medication";
+import type { MedicationPhase } from "@/lib/contracts/medication";
 import type { LocalDate } from "@/lib/time/localDate";
 
-type Schedule = Pick<Medication, "phases">;
+type Schedule = { phases: readonly MedicationPhase[] };
 
 export function endsOnOrAfter(phase: MedicationPhase, date: LocalDate): boolean {
   return phase.endDate === undefined || phase.endDate >= date;

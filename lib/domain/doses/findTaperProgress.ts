@@ -1,6 +1,5 @@
 import type { Medication, MedicationPhase } from "@/lib/contracts/medication";
-import type { LocalDate } from "@/lib/time/localDate";
-import { countDaysBetween } from "@/lib/time/localDate";
+import { countDaysBetween, type LocalDate } from "@/lib/time/localDate";
 
 import { findCurrentPhase } from "./findPhase";
 
@@ -11,6 +10,7 @@ export type TaperProgress = {
   /** Starts at 1. */
   stepNumber: number;
   stepCount: number;
+  stepDoses: number[];
   /** The first phase of the next step, absent on the last step. */
   nextPhase: MedicationPhase | undefined;
   /** Absent when the last step continues. */
@@ -58,6 +58,7 @@ export function findTaperProgress(
   return {
     stepNumber: stepDoses.indexOf(currentPhase.dose) + 1,
     stepCount: stepDoses.length,
+    stepDoses,
     nextPhase: taperPhases.find((phase) => phase.dose < currentPhase.dose),
     endDate: taperPhases.at(-1)?.endDate,
   };

@@ -1,9 +1,8 @@
 import type { MedicationPhase } from "@/lib/contracts/medication";
+import { MAX_DOSE_FRACTION_DIGITS } from "@/lib/domain/doses/buildStepPhases";
 import { getIntervalDays } from "@/lib/domain/doses/listScheduledDoses";
 import { formatNumber } from "@/lib/i18n/format";
 import type { Translate } from "@/lib/i18n/translate";
-
-const MAX_DOSE_FRACTION_DIGITS = 4;
 
 /** `40 mg` */
 export function formatDoseAmount({ dose, unit }: { dose: number; unit: string }): string {
