@@ -106,8 +106,8 @@ export abstract class NotificationSimulator implements Notifications {
   }
 
   /** As on Android, the notification stays until the app dismisses it. */
-  async pressAction(notification: DisplayedReminder, action: ReminderAction): Promise<void> {
-    await this.actionHandler?.({ ...notification, action });
+  async pressAction({ reminder }: DisplayedReminder, action: ReminderAction): Promise<void> {
+    await this.actionHandler?.({ reminder, action });
   }
 
   pressBody({ reminder }: DisplayedReminder): void {

@@ -4,7 +4,6 @@ import type {
   ReminderChannel,
   ReminderTarget,
 } from "@/lib/contracts/reminder";
-import type { Instant } from "@/lib/time/zonedTime";
 
 /** `requestable` means that Android would still show its permission prompt. */
 export type NotificationAccess = "granted" | "requestable" | "blocked" | "channelBlocked";
@@ -20,7 +19,7 @@ export type NotificationLabels = {
   actions: Record<ReminderAction, string>;
 };
 
-export type ReminderResponse = { reminder: Reminder; action: ReminderAction; displayedAt: Instant };
+export type ReminderResponse = { reminder: Reminder; action: ReminderAction };
 
 export type Notifications = {
   /** Creates the channels and action buttons. Repeating the call is harmless. */

@@ -3,7 +3,6 @@ import * as TaskManager from "expo-task-manager";
 
 import { reminderActionSchema, type ReminderTarget } from "@/lib/contracts/reminder";
 import type { Notifications, ReminderResponse } from "@/lib/ports/Notifications";
-import { toInstant } from "@/lib/time/zonedTime";
 
 import { parseReminder } from "./parseReminder";
 
@@ -28,7 +27,7 @@ export function createResponseRouter(): ResponseRouter {
     const reminder = parseReminder(notification.request);
     if (!reminder) return;
     const action = reminderActionSchema.safeParse(actionIdentifier).data;
-    if (action) await handleAction({ reminder, action, displayedAt: toInstant(notification.date) });
+    if (action) await handleAction({ reminder, action });
     else if (openListener) openListener(reminder.target);
     else undeliveredTarget = reminder.target;
   }
