@@ -82,8 +82,9 @@ function limitUpcoming(upcoming: readonly PlannedReminder[], today: LocalDate): 
 
   return upcoming.flatMap((reminder): PlannedReminder[] => {
     if (reminder !== firstOmitted) return kept.has(reminder) ? [reminder] : [];
-    const { triggerAt, expiresAt } = reminder;
-    return [{ kind: "windowEnd", id: "windowEnd", triggerAt, expiresAt }];
+    // With the same `id`, the real reminder replaces the notice once the window includes it.
+    const { id, triggerAt, expiresAt } = reminder;
+    return [{ kind: "windowEnd", id, triggerAt, expiresAt }];
   });
 }
 

@@ -54,7 +54,7 @@ export function UpcomingRemindersCard(props: { onAddMedication: () => void }): R
   const t = useTranslate();
   const upcoming = useUpcomingReminders();
 
-  if (upcoming.status === "loading") return <LoadingState />;
+  if (upcoming.status === "loading") return <LoadingState label={t("common.loading")} />;
   if (upcoming.status !== "ready") {
     return <Notice tone="caution" message={t("reminders.settings.listFailed")} />;
   }

@@ -1,8 +1,8 @@
-import type { Reminder } from "@/lib/contracts/reminder";
+import type { Profile } from "@/lib/contracts/profile";
 import { readClock } from "@/lib/data/clock/clockSlice";
 import { readReminderSources } from "@/lib/data/reminders/readReminderSources";
 import { SerialQueue } from "@/lib/data/storage/SerialQueue";
-import type { AppThunk, ThunkContext } from "@/lib/data/store";
+import type { AppState, AppThunk, ThunkContext } from "@/lib/data/store";
 import {
   listReminderChanges,
   type ReminderChange,
@@ -35,6 +35,10 @@ function getReconcilerState(context: ThunkContext): ReconcilerState {
   return state;
 }
 
+function selectReadyProfile({ storage }: AppState): Profile | null {
+  return storage.status === "ready" ? storage.documents.profile : null;
+}
+
 function applyChange(
   notifications: Notifications,
   { operation, reminder }: ReminderChange,
@@ -57,22 +61,22 @@ function findChanges(areAlarmsArmed: boolean): AppThunk<Promise<ReminderChange[]
   return async (dispatch, getState, { notifications, clock, deviceInfo }) => {
     const scheduled = await notifications.listScheduled();
     const displayed = await notifications.listDisplayed();
-    const { status, documents } = getState().storage;
-    if (status !== "ready" || !documents.profile) return [];
+    const profile = selectReadyProfile(getState());
+    if (!profile) return [];
+    const { reminderSettings } = getState().storage.documents;
 
     // Read after the lists, so that a reminder that has just fired counts as due.
     const clockState = readClock(clock);
     const { sources, isCovered } = await dispatch(readReminderSources(clockState.today));
     const wording = {
-      t: createTranslate(documents.profile.role),
-      showsNames: documents.reminderSettings.showsMedicationNames,
+      t: createTranslate(profile.role),
+      showsNames: reminderSettings.showsMedicationNames,
       uses24HourClock: deviceInfo.getLocale().uses24HourClock,
     };
-    const isManaged = ({ target }: Reminder): boolean => isCovered(target);
     return listReminderChanges({
       planned: planReminders(sources, clockState).map((plan) => buildReminder(plan, wording)),
-      scheduled: scheduled.filter(isManaged),
-      displayed: displayed.filter(isManaged),
+      scheduled: scheduled.filter(({ target }) => isCovered(target)),
+      displayed: displayed.filter(({ target }) => isCovered(target)),
       now: toInstant(clockState.now),
       areAlarmsArmed,
     });
@@ -81,19 +85,18 @@ function findChanges(areAlarmsArmed: boolean): AppThunk<Promise<ReminderChange[]
 
 function runReconciliation(state: ReconcilerState): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifications }) => {
-    const hasProfile = (): boolean => getState().storage.documents.profile !== null;
     if (getState().storage.status !== "ready") return;
-    if (!hasProfile()) return notifications.clearAll();
+    if (!selectReadyProfile(getState())) return notifications.clearAll();
 
     if (!state.areAlarmsArmed) await dispatch(configureNotifications());
     const errors: unknown[] = [];
     for (const change of await dispatch(findChanges(state.areAlarmsArmed))) {
       // A deletion or a restore has begun, and its end requests another run.
-      if (!hasProfile()) return;
+      if (!selectReadyProfile(getState())) return;
       await applyChange(notifications, change).catch((error: unknown) => errors.push(error));
     }
     // Android lists a request whose alarm it refused, so the next run repeats every request.
-    state.areAlarmsArmed = errors.length === 0 && hasProfile();
+    state.areAlarmsArmed = errors.length === 0 && selectReadyProfile(getState()) !== null;
     if (errors.length > 0) throw errors[0];
   };
 }
