@@ -17,6 +17,8 @@ export type AppState = { clock: ClockState; storage: StorageState };
 export type ThunkContext = AppServices & {
   /** Orders every read and write of `keyValueStore`. */
   storageQueue: SerialQueue;
+  /** Orders backups, snapshots, restores and deletions. Enter it before `storageQueue`. */
+  transferQueue: SerialQueue;
 };
 
 export type AppThunk<Result> = ThunkAction<Result, AppState, ThunkContext, UnknownAction>;
@@ -24,7 +26,11 @@ export type AppDispatch = ThunkDispatch<AppState, ThunkContext, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: AppServices): AppStore {
-  const context: ThunkContext = { ...services, storageQueue: new SerialQueue() };
+  const context: ThunkContext = {
+    ...services,
+    storageQueue: new SerialQueue(),
+    transferQueue: new SerialQueue(),
+  };
   return configureStore({
     reducer: { clock: clockReducer, storage: storageReducer },
     preloadedState: { clock: readClock(services.clock) },

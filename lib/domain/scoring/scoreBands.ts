@@ -26,3 +26,7 @@ export function getScoreBand(result: { scoreType: ScoreType; score: number }): S
   const entry = SCORE_BANDS[result.scoreType].findLast(({ minScore }) => result.score >= minScore);
   return entry?.band ?? "remission";
 }
+
+export function getScoredCondition(scoreType: ScoreType): Condition {
+  return scoreType === "HBI" ? "crohns" : "uc";
+}
