@@ -10,7 +10,7 @@ import { Row } from "@/lib/ui/Layout";
 import { Text } from "@/lib/ui/Text";
 import { GAP, SCREEN_INSET, TAB_BAR_HEIGHT } from "@/lib/ui/theme/metrics";
 
-import { buildContentStyle, ScreenBody, type ContentStyle } from "./ScreenBody";
+import { buildContentStyle, ScreenBody, type BodyProps, type ContentStyle } from "./ScreenBody";
 import { useStackNavigation } from "./Stack";
 
 type FrameProps = { title: string; subtitle: string; children: ReactNode };
@@ -57,11 +57,12 @@ export function TabFrame({ title, subtitle, children }: FrameProps): ReactElemen
 export function TabScreen({
   children,
   footer,
+  scrollRef,
   ...frameProps
-}: FrameProps & { footer?: ReactNode }): ReactElement {
+}: FrameProps & BodyProps): ReactElement {
   return (
     <TabFrame {...frameProps}>
-      <ScreenBody bottomInset={useTabBarInset()} footer={footer}>
+      <ScreenBody bottomInset={useTabBarInset()} footer={footer} scrollRef={scrollRef}>
         <UnreadableDataNotice />
         {children}
       </ScreenBody>

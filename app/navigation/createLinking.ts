@@ -1,4 +1,4 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 
 import type { Links } from "@/lib/ports/Links";
 
@@ -13,6 +13,8 @@ export function createLinking(
     prefixes: ["ebbline://"],
     getInitialURL: () => links.getInitialUrl(),
     subscribe: (listener) => links.addUrlListener(listener),
+    // A link names a screen and passes it nothing, so that no other app can prefill a form.
+    getStateFromPath: (path, options) => getStateFromPath(path.replace(/\?.*/, ""), options),
     config: {
       initialRouteName: firstRouteName,
       screens: {

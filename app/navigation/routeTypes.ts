@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { Profile } from "@/lib/contracts/profile";
 
-import type { CheckInParams, CheckInTabParams } from "./routes/checkInRoutes";
+import type { CheckInParams } from "./routes/checkInRoutes";
 import type { ClinicParams } from "./routes/clinicRoutes";
 import type { MedicationParams } from "./routes/medicationRoutes";
 import type { PrivacyParams } from "./routes/privacyRoutes";
@@ -17,7 +17,7 @@ import type { WearableParams } from "./routes/wearableRoutes";
 
 export type TabParams = {
   Home: undefined;
-  CheckIn: CheckInTabParams;
+  CheckIn: undefined;
   Meds: undefined;
   Trends: undefined;
   Records: RecordsTabParams;

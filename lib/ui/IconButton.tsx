@@ -10,7 +10,7 @@ type Props = {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: "plain" | "circle" | "control";
+  variant?: "plain" | "circle" | "control" | "primary";
   color?: ForegroundColor;
   isDisabled?: boolean;
 };
@@ -51,5 +51,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   control: { borderRadius: RADII.control, backgroundColor: colors.control },
+  primary: { borderRadius: RADII.pill, backgroundColor: colors.accentFill },
   disabled: { opacity: 0.35 },
 }));

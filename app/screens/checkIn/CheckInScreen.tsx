@@ -1,13 +1,62 @@
-import type { ReactElement } from "react";
+import { useNavigationState } from "@react-navigation/native";
+import { memo, useState, type ReactElement } from "react";
+import { View } from "react-native";
 
+import type { TabScreenProps } from "@/app/navigation/routeTypes";
 import { TabScreen } from "@/app/navigation/TabScreen";
+import { CheckInFooter } from "@/lib/features/checkIn/CheckInFooter";
+import { EditObserver } from "@/lib/features/checkIn/EditObserver";
+import { useCheckInEditor } from "@/lib/features/checkIn/useCheckInEditor";
 import { useTranslate } from "@/lib/i18n/useTranslate";
+import { RADII, SCREEN_INSET } from "@/lib/ui/theme/metrics";
+import { createStyles } from "@/lib/ui/theme/ThemeContext";
 
-export function CheckInScreen(): ReactElement {
+import { CheckInFormContent } from "./CheckInFormContent";
+
+type FormProps = Pick<TabScreenProps<"CheckIn">, "navigation"> & {
+  onEditsChange: (hasEdits: boolean) => void;
+};
+
+const CheckInTabForm = memo(function CheckInTabForm({ navigation, onEditsChange }: FormProps) {
   const t = useTranslate();
+  const styles = useStyles();
+  const editor = useCheckInEditor();
   return (
-    <TabScreen title={t("common.tabs.CheckIn")} subtitle="">
-      {null}
+    <TabScreen
+      title={t("checkIn.title")}
+      subtitle={t(editor.day.checkIn ? "checkIn.editSubtitle" : "checkIn.newSubtitle")}
+      footer={
+        <View style={styles.footer}>
+          <CheckInFooter editor={editor} onSaved={() => navigation.navigate("Home")} />
+        </View>
+      }
+    >
+      <EditObserver editor={editor} onChange={onEditsChange} />
+      <CheckInFormContent editor={editor} />
     </TabScreen>
   );
+});
+
+/** Each visit opens a new form for the current date, unless the last one has unsaved edits. */
+export function CheckInScreen({
+  navigation,
+  route,
+}: TabScreenProps<"CheckIn">): ReactElement | null {
+  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === route.key);
+  const [hasEdits, setHasEdits] = useState(false);
+  if (!isSelected && !hasEdits) return null;
+  return <CheckInTabForm navigation={navigation} onEditsChange={setHasEdits} />;
 }
+
+const useStyles = createStyles((colors) => ({
+  footer: {
+    marginHorizontal: SCREEN_INSET,
+    marginBottom: 8,
+    padding: 8,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.tabBar,
+    boxShadow: colors.floatingShadow,
+  },
+}));

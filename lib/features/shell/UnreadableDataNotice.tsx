@@ -17,7 +17,7 @@ function hasDisplayName(name: string): name is keyof typeof common.unreadable.na
   return name in common.unreadable.names;
 }
 
-function describeKey(key: string, t: Translate): string {
+export function describeKey(key: string, t: Translate): string {
   const [storedName = "", month] = key.slice(KEY_PREFIX.length).split("/");
   const name = t(`common.unreadable.names.${hasDisplayName(storedName) ? storedName : "other"}`);
   return month ? t("common.unreadable.partition", { name, month: formatMonth(month) }) : name;

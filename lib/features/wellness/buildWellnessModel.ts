@@ -1,9 +1,9 @@
-import type { CheckIn, StoolEntry } from "@/lib/contracts/checkIn";
+import type { CheckIn } from "@/lib/contracts/checkIn";
 import {
   BASELINE_CHECK_IN_COUNT,
   calculateWellnessScore,
 } from "@/lib/domain/scoring/calculateWellnessScore";
-import { detectWarningSigns } from "@/lib/domain/scoring/detectWarningSigns";
+import type { ScoredDay } from "@/lib/features/scores/buildScoredDays";
 
 export type WellnessModel = {
   isProvisional: boolean;
@@ -12,17 +12,15 @@ export type WellnessModel = {
   latest: { value: number; checkIn: CheckIn; hasWarningSigns: boolean } | null;
 };
 
-export function buildWellnessModel(
-  recentCheckIns: readonly CheckIn[],
-  recentStoolEntries: readonly StoolEntry[],
-  checkInCount: number,
-): WellnessModel {
+export function buildWellnessModel(recentDays: ScoredDay[], checkInCount: number): WellnessModel {
   const isProvisional = checkInCount < BASELINE_CHECK_IN_COUNT;
-  const checkIn = recentCheckIns.at(-1);
-  if (!checkIn) return { isProvisional, checkInCount, latest: null };
+  const day = recentDays.findLast(({ checkIn }) => checkIn);
+  if (!day?.checkIn) return { isProvisional, checkInCount, latest: null };
 
-  const stoolEntries = recentStoolEntries.filter(({ date }) => date === checkIn.date);
-  const hasWarningSigns = detectWarningSigns(checkIn, stoolEntries).length > 0;
-  const value = calculateWellnessScore(checkIn);
-  return { isProvisional, checkInCount, latest: { value, checkIn, hasWarningSigns } };
+  const latest = {
+    value: calculateWellnessScore(day.checkIn),
+    checkIn: day.checkIn,
+    hasWarningSigns: day.warningSigns.length > 0,
+  };
+  return { isProvisional, checkInCount, latest };
 }

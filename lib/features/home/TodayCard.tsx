@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+
+import type { CheckInRequest } from "@/lib/features/checkIn/useCheckInEditor";
+import { useLateNightDate } from "@/lib/features/checkIn/useLateNightDate";
+import { useToday } from "@/lib/features/shell/storeHooks";
+import { useTranslate } from "@/lib/i18n/useTranslate";
+import type { LocalDate } from "@/lib/time/localDate";
+import { Button } from "@/lib/ui/Button";
+import { Card } from "@/lib/ui/Card";
+import { IconButton } from "@/lib/ui/IconButton";
+import { Column, Row } from "@/lib/ui/Layout";
+import { Notice } from "@/lib/ui/Notice";
+import { Text } from "@/lib/ui/Text";
+
+import type { TodayModel } from "./buildTodayModel";
+import { WeekStrip } from "./WeekStrip";
+
+type Props = {
+  model: TodayModel;
+  onCheckIn: (request: CheckInRequest) => void;
+  onOpenDay: (date: LocalDate) => void;
+  onOpenHistory: () => void;
+};
+
+export function TodayCard({ model, onCheckIn, onOpenDay, onOpenHistory }: Props): ReactElement {
+  const t = useTranslate();
+  const today = useToday();
+  const lateNightDate = useLateNightDate();
+  const { outdatedDate } = model;
+  return (
+    <Card isHero>
+      <Row gap={0} align="flex-start">
+        <Column gap={2} isFlexible>
+          <Text variant="heading" role="heading">
+            {model.title}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {model.subtitle}
+          </Text>
+        </Column>
+        {model.hasCheckIns && (
+          <Column style={{ margin: -10, marginLeft: 0 }}>
+            <IconButton
+              icon="calendar-outline"
+              color="accent"
+              label={t("checkIn.history.title")}
+              onPress={onOpenHistory}
+            />
+          </Column>
+        )}
+      </Row>
+      <WeekStrip
+        week={model.week}
+        onOpenDay={({ date, checkIn }) => (checkIn ? onOpenDay(date) : onCheckIn({ date }))}
+      />
+      <Row gap={8} isWrapping>
+        <Button
+          isFlexible
+          variant={model.isCheckedIn ? "secondary" : "primary"}
+          label={t(model.isCheckedIn ? "home.edit" : "home.checkIn")}
+          onPress={() => onCheckIn({})}
+        />
+        {model.canRepeatYesterday && (
+          <Button
+            isFlexible
+            variant="secondary"
+            label={t("home.sameAsYesterday")}
+            onPress={() => onCheckIn({ prefill: "previousDay" })}
+          />
+        )}
+        {lateNightDate !== null && (
+          <Button
+            isFlexible
+            variant="secondary"
+            label={t("checkIn.day.useYesterday")}
+            onPress={() => onCheckIn({ date: lateNightDate })}
+          />
+        )}
+      </Row>
+      {outdatedDate !== null && (
+        <Notice
+          tone="accent"
+          icon="sync"
+          message={t(outdatedDate === today ? "home.update.today" : "home.update.yesterday")}
+        >
+          <Button
+            variant={model.isCheckedIn ? "primary" : "secondary"}
+            label={t("home.update.action")}
+            onPress={() => onCheckIn({ date: outdatedDate, prefill: "stoolLog" })}
+          />
+        </Notice>
+      )}
+    </Card>
+  );
+}
