@@ -1,1 +1,112 @@
-export const trends = {} as const;
+export const trends = {
+  range: "Period",
+  ranges: { 7: "7 days", 30: "30 days", 90: "90 days", 365: "1 year" },
+  sections: { symptoms: "Symptom averages", watch: "Watch data averages", days: "Day by day" },
+  symptoms: {
+    energy: "Energy",
+    pain: "Belly pain",
+    stools: "Bowel movements",
+    liquidStools: "Liquid stools",
+    urgency: "Urgency",
+    blood: "Blood",
+  },
+  levels: {
+    pain: { 0: "None", 1: "Mild", 2: "Moderate", 3: "Severe" },
+    urgency: { 0: "None", 1: "Hurry", 2: "Right away", 3: "Accident" },
+    blood: { 0: "None", 1: "Trace", 2: "Sometimes", 3: "Usually" },
+  },
+  units: { outOf: "out of {{max}}", perDay: "a day", ofDays: "of days" },
+  axisTitles: {
+    score: "{{scoreType}} points, lower is better",
+    rating: "From 0 to {{max}}",
+    count: "Number a day",
+    yesNo: "Yes or no",
+    withUnit: "{{title}}, {{unit}}",
+    weekly: "{{axisTitle}} · weekly averages",
+    cycles: "Average {{scoreType}} points",
+  },
+  scoreValue: "{{scoreType}} {{score}}, {{band}}",
+  ratingValue: "{{value}} out of {{max}}",
+  stoolCount_one: "{{count}} stool",
+  stoolCount_other: "{{count}} stools",
+  averageValue: "Average {{mean}}",
+  average: "Average {{mean}} over {{coverage}}",
+  coverage_one: "{{count}} day",
+  coverage_other: "{{recordedCount}} of {{count}} days",
+  yesCount_one: "Yes on {{yesCount}} of {{count}} answered day",
+  yesCount_other: "Yes on {{yesCount}} of {{count}} answered days",
+  noValue: "Nothing recorded",
+  noValues: "Nothing in this period",
+  doseOf: "{{name}} dose",
+  change: {
+    same: "About the same as the {{dayCount}} days before",
+    higher: "Up from {{previousMean}} in the {{dayCount}} days before",
+    lower: "Down from {{previousMean}} in the {{dayCount}} days before",
+  },
+  statistics: { lowest: "Lowest", highest: "Highest", latest: "Latest" },
+  legend: { dose: "Biologic dose", warningSign: "Warning sign" },
+  notes: {
+    score: "The score is self-reported. A gap is a day without a check-in, and is not averaged.",
+    usualRange: "The shaded band is your usual range, {{range}}.",
+    usualRange_caregiver: "The shaded band is their usual range, {{range}}.",
+    skinTemperature: "The watch reports the change from its own baseline.",
+    cumulative: "Today’s total appears once the day is over.",
+    otherSource: "Days from another app or sensor are left out, because they measure differently.",
+  },
+  spoken: {
+    chart: "{{title}} chart. {{average}}.",
+    extremes: "Lowest: {{min}}. Highest: {{max}}. Latest: {{latest}}, on {{date}}.",
+    cycles: "Chart of the average score on each day after a dose of {{name}}. {{message}}",
+  },
+  empty: {
+    title: "No check-ins in this period",
+    message: "Each check-in adds a point to your charts, starting with the first.",
+    message_caregiver: "Each check-in adds a point to their charts, starting with the first.",
+    action: "Check in",
+  },
+  emptyMetric: {
+    title: "Nothing in this period",
+    checkIns: "Choose another period, or answer this in the next check-in.",
+    watch: "Choose another period, or check that the watch’s app shares this with Health Connect.",
+  },
+  watch: {
+    manage: "Manage",
+    manageSpoken: "Manage watch data",
+    unlinked: {
+      title: "Link a watch",
+      message: "See sleep, heart rate and activity beside your symptoms.",
+      message_caregiver: "See their sleep, heart rate and activity beside their symptoms.",
+    },
+    denied: {
+      title: "Watch data is turned off",
+      message: "Choose what Ebbline may read from Health Connect.",
+    },
+  },
+  history: { title: "Check-in history", message: "Every past day, with its notes" },
+  cycles: {
+    title: "Between Doses",
+    interval: "{{name}} · every {{intervalDays}} days",
+    cycleCount: "{{name}} · {{count}} cycles of {{intervalDays}} days",
+    progress: "{{count}} of {{requiredCount}} full cycles",
+    needsDose:
+      "Mark a dose as taken in Meds and keep checking in. After two full cycles, this shows how symptoms change from one dose to the next.",
+    needsCycles:
+      "Keep checking in between doses. After two full cycles, this shows how symptoms change from one dose to the next.",
+    doseDay: "Dose day",
+    day: "Day {{day}}",
+    days: "Days {{first}}–{{last}}",
+    overdue: "Overdue",
+    checkInCount_one: "{{count}} check-in",
+    checkInCount_other: "{{count}} check-ins",
+    pattern: {
+      higher:
+        "Scores were higher in the last {{lastDays}} before a dose was due: {{lateMean}} on average, against {{earlyMean}} earlier.",
+      lower:
+        "Scores were lower in the last {{lastDays}} before a dose was due: {{lateMean}} on average, against {{earlyMean}} earlier.",
+      steady:
+        "Scores were about the same in the last {{lastDays}} before a dose was due ({{lateMean}}) as earlier in the cycle ({{earlyMean}}).",
+      uncertain: "So far, that could be chance.",
+      incomplete: "Check in both early and late in a cycle to see how the two compare.",
+    },
+  },
+} as const;

@@ -24,7 +24,7 @@ export type LineChartLabels = {
   describePoint: (index: number) => Readout;
 };
 
-type Props = {
+export type LineChartProps = {
   /** In ascending order of `x`, which need not be evenly spaced. */
   points: readonly LinePoint[];
   /** The default runs from the first point to the last. */
@@ -33,6 +33,10 @@ type Props = {
   bands?: readonly ChartBand[];
   /** The `x` of each event to mark under the plot, such as a dose. */
   markers?: readonly number[];
+  /** The points that get a dot in the critical color. */
+  alertIndexes?: readonly number[];
+  /** Draws dots without a line, for values with nothing between them, such as yes and no. */
+  isScatter?: boolean;
   tone?: Tone;
   plotHeight?: number;
   /** Without labels the chart is a sparkline: no axes, no touch, and hidden from screen readers. */
@@ -50,10 +54,12 @@ export function LineChart({
   axisOptions,
   bands = [],
   markers = [],
+  alertIndexes = [],
+  isScatter = false,
   tone = "accent",
   labels,
   plotHeight = labels ? DEFAULT_PLOT_HEIGHT : SPARKLINE_PLOT_HEIGHT,
-}: Props): ReactElement {
+}: LineChartProps): ReactElement {
   const colors = useColors();
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const values = points.map(({ value }) => value);
@@ -64,14 +70,14 @@ export function LineChart({
   const plot = { left: left + POINT_INSET, top, width: width - 2 * POINT_INSET, height };
   const geometry = buildLineGeometry({ points, xRange, axis, plot });
   const { scaleX, scaleY } = geometry;
-  const color = colors.tones[tone].text;
+  const series = { geometry, color: colors.tones[tone].text, isScatter, alertIndexes };
 
   if (!labels) {
     return (
       <View aria-hidden onLayout={layout.onLayout} style={{ pointerEvents: "none" }}>
         <ChartCanvas layout={layout}>
           <ChartBands layout={layout} bands={bands} scaleY={scaleY} />
-          <LineSeries geometry={geometry} color={color} isCompact />
+          <LineSeries {...series} isCompact />
         </ChartCanvas>
       </View>
     );
@@ -105,12 +111,7 @@ export function LineChart({
       {selection && (
         <Line x1={selection.x} x2={selection.x} y1={0} y2={top + height} stroke={colors.outline} />
       )}
-      <LineSeries
-        geometry={geometry}
-        color={color}
-        isCompact={false}
-        highlightedIndex={selectedIndex}
-      />
+      <LineSeries {...series} isCompact={false} highlightedIndex={selectedIndex} />
     </ChartFrame>
   );
 }

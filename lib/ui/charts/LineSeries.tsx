@@ -8,6 +8,8 @@ type Props = {
   geometry: LineGeometry;
   color: string;
   isCompact: boolean;
+  isScatter: boolean;
+  alertIndexes: readonly number[];
   /** The point with the large dot. The default is the last one that has a value. */
   highlightedIndex?: number | undefined;
 };
@@ -15,37 +17,52 @@ type Props = {
 /** Up to this many points, each one gets a dot. */
 const MAX_DOTTED_POINT_COUNT = 14;
 
-export function LineSeries({ geometry, color, isCompact, highlightedIndex }: Props): ReactElement {
+export function LineSeries({
+  geometry,
+  color,
+  isCompact,
+  isScatter,
+  alertIndexes,
+  highlightedIndex,
+}: Props): ReactElement {
   const colors = useColors();
   const { linePath, positions, isolatedPositions } = geometry;
-  const dots =
-    isCompact || positions.length > MAX_DOTTED_POINT_COUNT
-      ? isolatedPositions
-      : positions.filter((position) => position !== null);
-  const highlighted = positions[highlightedIndex ?? positions.findLastIndex(Boolean)];
+  const dotsEveryPoint = isScatter || (!isCompact && positions.length <= MAX_DOTTED_POINT_COUNT);
+  const dots = dotsEveryPoint ? positions : isolatedPositions;
+  const dotRadius = isCompact ? 1.5 : 2.5;
+  const alertColor = colors.tones.critical.fill;
+  const largeDotIndex = highlightedIndex ?? positions.findLastIndex(Boolean);
+  const largeDot = positions[largeDotIndex];
   return (
     <G>
-      <Path
-        d={linePath}
-        fill="none"
-        stroke={color}
-        strokeWidth={isCompact ? 1.5 : 2}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-      {dots.map(({ x, y }, index) => (
-        <Circle key={index} cx={x} cy={y} r={isCompact ? 1.5 : 2.75} fill={color} />
-      ))}
-      {highlighted && (
+      {!isScatter && (
+        <Path
+          d={linePath}
+          fill="none"
+          stroke={color}
+          strokeWidth={isCompact ? 1.5 : 2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      )}
+      {dots.map(
+        (dot, index) =>
+          dot && <Circle key={index} cx={dot.x} cy={dot.y} r={dotRadius} fill={color} />,
+      )}
+      {largeDot && (
         <Circle
-          cx={highlighted.x}
-          cy={highlighted.y}
-          r={isCompact ? 3.25 : 5}
-          fill={color}
+          cx={largeDot.x}
+          cy={largeDot.y}
+          r={2 * dotRadius}
+          fill={alertIndexes.includes(largeDotIndex) ? alertColor : color}
           stroke={colors.surface}
           strokeWidth={isCompact ? 1 : 2}
         />
       )}
+      {alertIndexes.map((index) => {
+        const dot = positions[index];
+        return dot && <Circle key={index} cx={dot.x} cy={dot.y} r={4} fill={alertColor} />;
+      })}
     </G>
   );
 }
