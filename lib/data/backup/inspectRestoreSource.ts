@@ -1,0 +1,96 @@
+import {
+  EXPORT_ENTRY_NAME,
+  MAX_ARCHIVE_BYTE_COUNT,
+  MAX_JSON_BYTE_COUNT,
+} from "@/lib/contracts/exportFile";
+import { listAttachmentPaths } from "@/lib/domain/backup/attachmentPaths";
+import type { Snapshot } from "@/lib/domain/backup/snapshotRetention";
+import type { BackupFiles, PickedFile } from "@/lib/ports/BackupFiles";
+
+import type { AppThunk } from "../store";
+import { listStoredAttachments } from "./attachmentCleanup";
+import { assertWithinLimit, BackupError } from "./backupErrors";
+import { STAGING_DIRECTORY } from "./directories";
+import type { ExportFile } from "./exportFile";
+import { parseExportFile } from "./parseExportFile";
+import { getSnapshotPath } from "./recoverySnapshots";
+import { writeFileAtomically } from "./writeFileAtomically";
+import { createEntrySource } from "./zip/createEntrySource";
+import { hasZipSignature, readZipDirectory, type ZipEntry } from "./zip/readZipDirectory";
+
+const PICKED_PATH = `${STAGING_DIRECTORY}/picked`;
+const EXTRACTED_JSON_PATH = `${STAGING_DIRECTORY}/extracted.json`;
+
+/** `entries` is keyed by attachment path, and holds only the files that a record refers to. */
+export type RestoreArchive = { path: string; entries: Map<string, ZipEntry> };
+
+type SourceContent = { exportFile: ExportFile; archive: RestoreArchive | null };
+
+/** A validated file, which `restoreBackup` can apply. */
+export type RestoreSource = SourceContent & {
+  snapshot: Snapshot | null;
+  /** Attachments that are neither in the file nor on this phone. */
+  missingAttachmentCount: number;
+};
+
+async function readJson(files: BackupFiles, path: string): Promise<ExportFile> {
+  assertWithinLimit("jsonTooLarge", (await files.getByteCount(path)) ?? 0, MAX_JSON_BYTE_COUNT);
+  return parseExportFile(await files.readText(path));
+}
+
+async function readArchive(files: BackupFiles, path: string): Promise<SourceContent> {
+  const byteCount = (await files.getByteCount(path)) ?? 0;
+  assertWithinLimit("archiveTooLarge", byteCount, MAX_ARCHIVE_BYTE_COUNT);
+  const allEntries = await readZipDirectory(files, path, byteCount);
+  const jsonEntry = allEntries.find(({ name }) => `/${name}`.endsWith(`/${EXPORT_ENTRY_NAME}`));
+  if (!jsonEntry) throw new BackupError("foreign", `expectedEntry=${EXPORT_ENTRY_NAME}`);
+  assertWithinLimit("jsonTooLarge", jsonEntry.byteCount, MAX_JSON_BYTE_COUNT);
+  await writeFileAtomically(files, EXTRACTED_JSON_PATH, createEntrySource(files, path, jsonEntry));
+  const exportFile = await readJson(files, EXTRACTED_JSON_PATH);
+
+  // Unpacking a backup and packing its directory again puts that directory before each name.
+  const prefix = jsonEntry.name.slice(0, -EXPORT_ENTRY_NAME.length);
+  const entriesByName = new Map(allEntries.map((entry) => [entry.name, entry]));
+  const entries = new Map<string, ZipEntry>();
+  for (const attachmentPath of listAttachmentPaths(exportFile.data)) {
+    const entry = entriesByName.get(`${prefix}${attachmentPath}`);
+    if (entry) entries.set(attachmentPath, entry);
+  }
+  return { exportFile, archive: { path, entries } };
+}
+
+async function inspectPath(
+  files: BackupFiles,
+  path: string,
+  snapshot: Snapshot | null,
+): Promise<RestoreSource> {
+  const { exportFile, archive } = (await hasZipSignature(files, path))
+    ? await readArchive(files, path)
+    : { exportFile: await readJson(files, path), archive: null };
+  const storedPaths = new Set(await listStoredAttachments(files));
+  const missingPaths = listAttachmentPaths(exportFile.data).filter(
+    (attachmentPath) => !storedPaths.has(attachmentPath) && !archive?.entries.has(attachmentPath),
+  );
+  return { exportFile, archive, snapshot, missingAttachmentCount: missingPaths.length };
+}
+
+/** Judges the file by its content. It keeps a private copy until `clearStagingDirectory`. */
+export function inspectPickedFile(pickedFile: PickedFile): AppThunk<Promise<RestoreSource>> {
+  return (_dispatch, _getState, { backupFiles, transferQueue }) =>
+    transferQueue.enqueue(async () => {
+      assertWithinLimit("archiveTooLarge", pickedFile.byteCount ?? 0, MAX_ARCHIVE_BYTE_COUNT);
+      await backupFiles.removePath(STAGING_DIRECTORY);
+      await pickedFile.copyTo(PICKED_PATH);
+      return inspectPath(backupFiles, PICKED_PATH, null);
+    });
+}
+
+export function inspectSnapshot(snapshot: Snapshot): AppThunk<Promise<RestoreSource>> {
+  return (_dispatch, _getState, { backupFiles, transferQueue }) =>
+    transferQueue.enqueue(() => inspectPath(backupFiles, getSnapshotPath(snapshot), snapshot));
+}
+
+export function clearStagingDirectory(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { backupFiles, transferQueue }) =>
+    transferQueue.enqueue(() => backupFiles.removePath(STAGING_DIRECTORY));
+}
