@@ -20,6 +20,7 @@ const config: ExpoConfig = {
   icon: `${__dirname}/assets/icon.png`,
   android: {
     package: "app.ebbline",
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: `${__dirname}/assets/adaptive-icon.png`,
@@ -54,6 +55,8 @@ const config: ExpoConfig = {
     "expo-background-task",
     "expo-localization",
     "expo-mail-composer",
+    // It uploads the source map of a release build, and fails that build without a token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
   ],
 };
 

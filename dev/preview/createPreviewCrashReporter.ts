@@ -1,5 +1,5 @@
 import type { CrashReporter } from "@/lib/ports/CrashReporter";
 
 export function createPreviewCrashReporter(): CrashReporter {
-  return { reportError: (error) => console.info("Reported error:", error) };
+  return { isEnabled: () => false, reportError: (error) => console.info("Reported error:", error) };
 }

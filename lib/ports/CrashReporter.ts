@@ -1,4 +1,6 @@
 export type CrashReporter = {
-  /** Records an unexpected error. Only its type and stack frames leave the phone. */
+  /** False in a build that sends no reports. */
+  isEnabled(): boolean;
+  /** Records an unexpected error. Only its type and stack positions leave the phone. */
   reportError(error: unknown): void;
 };

@@ -41,29 +41,44 @@ function removeLocalRemnants(): AppThunk<Promise<void>> {
   };
 }
 
-/** Does what remains of a deletion, if one is pending. A remote failure leaves it pending. */
+/** Resolves to false when it has to be repeated. */
+function completeLocalDeletion({ requestedAt }: PendingDeletion): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { crashReporter }) => {
+    if (!selectAreReferencesKnown(getState())) return false;
+    try {
+      await dispatch(removeLocalRemnants());
+      await dispatch(storePendingDeletion({ requestedAt }));
+      return true;
+    } catch (error) {
+      crashReporter.reportError(error);
+      return false;
+    }
+  };
+}
+
+/** Does what remains of a pending deletion. It stays pending until both parts have succeeded. */
 export function resumeDeletion(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { clinicBackend, transferQueue }) =>
-    transferQueue.enqueue(async () => {
+  return async (dispatch, getState, { clinicBackend, transferQueue }) => {
+    if (!getState().storage.documents.pendingDeletion) return;
+    await transferQueue.enqueue(async () => {
       const { pendingDeletion } = getState().storage.documents;
       if (!pendingDeletion) return;
-      if (pendingDeletion.isLocalPending) {
-        if (!selectAreReferencesKnown(getState())) return;
-        await dispatch(removeLocalRemnants());
-        await dispatch(storePendingDeletion({ requestedAt: pendingDeletion.requestedAt }));
-      }
+      const isLocalComplete =
+        !pendingDeletion.isLocalPending || (await dispatch(completeLocalDeletion(pendingDeletion)));
       const { status } = await clinicBackend.deleteAllRemote();
-      if (status === "succeeded") await dispatch(storePendingDeletion(null));
+      if (isLocalComplete && status === "succeeded") await dispatch(storePendingDeletion(null));
     });
+  };
 }
 
 /**
  * One atomic write empties every stored value and stores `pendingDeletion`, so no later start can
  * show an old record. A rejection means that nothing was deleted. Files, reminders and remote data
  * follow, and `pendingDeletion` stays until they are gone. It also works on unreadable storage.
+ * Resolves to whether everything is gone.
  */
-export function deleteAllData(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, context) => {
+export function deleteAllData(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, context) => {
     const { clock, crashReporter, keyValueStore, storageQueue, transferQueue } = context;
     await transferQueue.enqueue(() =>
       storageQueue.enqueue(async () => {
@@ -73,5 +88,6 @@ export function deleteAllData(): AppThunk<Promise<void>> {
       }),
     );
     await dispatch(resumeDeletion()).catch((error: unknown) => crashReporter.reportError(error));
+    return getState().storage.documents.pendingDeletion === null;
   };
 }
