@@ -19,9 +19,11 @@ import { useServices } from "../shell/useServices";
 import { describeRestoreError } from "./describeBackupError";
 
 type RestoreState =
-  | { status: "choosing" | "reading" | "restored" }
+  | { status: "choosing" }
+  | { status: "reading" }
   | { status: "reviewing"; source: RestoreSource }
-  | { status: "restoring"; fraction: number };
+  | { status: "restoring"; fraction: number }
+  | { status: "restored" };
 
 type Restore = {
   state: RestoreState;
