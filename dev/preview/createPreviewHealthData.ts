@@ -26,6 +26,9 @@ const DAYS_WITHOUT_HISTORY_PERMISSION = 30;
 const WELL_ACTIVITY = 0.1;
 const FLARE_ACTIVITY = 0.8;
 
+/** Opens the database on its first read. */
+const keyValueStore = createPreviewKeyValueStore();
+
 function getAccess(): HealthAccess {
   const deniedMetrics = settings.deniedMetrics.getValue();
   return {
@@ -50,9 +53,8 @@ async function requestAccess(): Promise<HealthAccess> {
 }
 
 async function listStoredDates(metric: HealthMetric, range: DateRange): Promise<LocalDate[]> {
-  const store = createPreviewKeyValueStore();
   const partitions = await Promise.all(
-    listMonths(range).map((month) => readStoredPartition(store, "healthSamples", month)),
+    listMonths(range).map((month) => readStoredPartition(keyValueStore, "healthSamples", month)),
   );
   return partitions.flat().flatMap((sample) => (sample.metric === metric ? [sample.date] : []));
 }
@@ -83,7 +85,6 @@ async function readSamples(metric: HealthMetric, range: DateRange): Promise<Heal
     if (pattern === null || ageDays >= RECENT_WINDOW_DAYS) {
       return storedDates.includes(date) ? [] : generateSamples(metric, date, WELL_ACTIVITY);
     }
-    if (pattern === "no data") return [];
     return generateSamples(metric, date, isChanged ? FLARE_ACTIVITY : WELL_ACTIVITY);
   });
 }

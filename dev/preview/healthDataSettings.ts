@@ -4,7 +4,7 @@ import type { HealthAvailability } from "@/lib/ports/HealthData";
 import { createDevSetting } from "../createObservable";
 
 /** What the watch reports for the last seven days. Null leaves the stored days as they are. */
-export const RECENT_PATTERNS = [null, "steady", "one change", "three changes", "no data"] as const;
+export const RECENT_PATTERNS = [null, "steady", "one change", "three changes"] as const;
 
 export const healthAvailability = createDevSetting<HealthAvailability>(
   "healthAvailability",

@@ -1,5 +1,11 @@
 import type { ReactElement } from "react";
 
-export function HomeFlareRisk(): ReactElement | null {
-  return null;
+import { useStackNavigation } from "@/app/navigation/Stack";
+import { FlareRiskCard } from "@/lib/features/flareRisk/FlareRiskCard";
+import { useFlareRisk } from "@/lib/features/flareRisk/useFlareRisk";
+
+export function HomeFlareRisk(): ReactElement {
+  const navigation = useStackNavigation();
+  const result = useFlareRisk();
+  return <FlareRiskCard result={result} onPress={() => navigation.navigate("FlareRisk")} />;
 }

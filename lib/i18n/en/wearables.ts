@@ -29,4 +29,74 @@ export const wearables = {
     hoursAndMinutes: "{{hours}} h {{minutes}}",
   },
   valueRange: "{{min}} to {{max}}",
+  groups: { flareRisk: "For flare risk and Trends", other: "For Trends" },
+  introduction: {
+    title: "Notice changes from your usual",
+    title_caregiver: "Notice changes from their usual",
+    message:
+      "Link any watch, ring or band that writes to Health Connect. You choose which readings to allow.",
+    privacy:
+      "Ebbline only reads. Readings stay on this phone unless you share them or turn on clinic sync.",
+  },
+  wearer: {
+    question: "Whose watch sends data to this phone?",
+    options: { patient: "The person I care for", caregiver: "My own" },
+    refusal:
+      "Your own readings would be mistaken for theirs, so Ebbline won’t import them. Everything else works without a watch.",
+  },
+  link: "Link Health Connect",
+  linkFailed: "The link could not be made, and nothing was changed. Try again.",
+  accessDenied:
+    "No reading was allowed, so nothing is linked. If Android no longer asks, allow Ebbline in Health Connect, then link again.",
+  openSettings: "Open Health Connect",
+  install: "Get Health Connect",
+  installFailed: "Google Play could not be opened. Search for Health Connect there.",
+  unavailable: {
+    notInstalled: {
+      title: "Install Health Connect first",
+      message:
+        "Watches share their readings through this free Google app. Install or update it, then come back here.",
+    },
+    unsupported: {
+      title: "This phone can’t use Health Connect",
+      message:
+        "It needs Android 9 or later with Google Play, outside a work profile. Everything else in Ebbline works without it.",
+    },
+    failed: {
+      title: "Health Connect didn’t answer",
+      message: "It may be updating. Nothing saved in Ebbline is affected.",
+    },
+  },
+  revoked: {
+    title: "Access was turned off",
+    message:
+      "Earlier watch data is still saved. Allow Ebbline again in Health Connect to bring it back and continue.",
+  },
+  status: {
+    title: "Linked · {{count}} of {{total}} allowed",
+    lastRead: "Last read: {{date}}, {{time}}",
+    neverRead: "Not read yet",
+    schedule: "Ebbline reads when you open it, and about every 6 hours.",
+    foregroundOnly: "Background access is off, so Ebbline reads only when you open it.",
+    readError:
+      "Health Connect didn’t return everything last time. Nothing was lost, and the next read catches up.",
+    read: "Read now",
+    reading: "Reading…",
+    permissions: "Permissions",
+  },
+  access: {
+    granted: "Allowed",
+    denied: "Denied",
+    hidden: "Left out everywhere",
+    noData: "No data in {{count}} days",
+  },
+  unlink: {
+    action: "Unlink",
+    title: "Unlink Health Connect?",
+    message:
+      "Ebbline stops reading, and watch data leaves the charts, flare risk and new reports. Keep it on this phone to get it back when you link again, or delete it for good.",
+    keep: "Unlink and keep",
+    delete: "Unlink and delete",
+    done: { keep: "Unlinked. Watch data is kept.", delete: "Unlinked. Watch data is deleted." },
+  },
 } as const;

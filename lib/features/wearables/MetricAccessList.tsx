@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+
+import type { HealthMetric, WearableLink } from "@/lib/contracts/health";
+import { isSkinTemperature } from "@/lib/domain/health/comparableSeries";
+import { useToday } from "@/lib/features/shell/storeHooks";
+import { useRecords } from "@/lib/features/shell/useRecords";
+import { formatRelativeDate } from "@/lib/i18n/format";
+import { useTranslate } from "@/lib/i18n/useTranslate";
+import { getTrailingRange } from "@/lib/time/localDate";
+import { ListRow } from "@/lib/ui/ListRow";
+import { Pill } from "@/lib/ui/Pill";
+
+import { MetricGroups } from "./MetricGroups";
+import { formatMetricValue, getMetricName, METRIC_ICONS } from "./metricPresentation";
+
+const LATEST_SAMPLE_WINDOW_DAYS = 30;
+
+/** Each metric's permission, with its latest value as evidence that data arrives. */
+export function MetricAccessList({ link }: { link: WearableLink }): ReactElement {
+  const t = useTranslate();
+  const today = useToday();
+  const { status, records } = useRecords(
+    "healthSamples",
+    getTrailingRange(today, LATEST_SAMPLE_WINDOW_DAYS),
+  );
+
+  function renderRow(metric: HealthMetric): ReactElement {
+    const isGranted = link.grantedMetrics.includes(metric);
+    const latest = isGranted ? records.findLast((sample) => sample.metric === metric) : undefined;
+    const kind = latest && isSkinTemperature(latest) ? "skinTemp" : metric;
+
+    function describeLatest(): string | undefined {
+      if (!isGranted) return t("wearables.access.hidden");
+      if (status !== "ready" || !link.lastReadAt) return undefined;
+      if (!latest) return t("wearables.access.noData", { count: LATEST_SAMPLE_WINDOW_DAYS });
+      const date = formatRelativeDate(latest.date, today, t);
+      return `${formatMetricValue(kind, latest.value, t)} · ${date}`;
+    }
+
+    return (
+      <ListRow
+        key={metric}
+        icon={METRIC_ICONS[kind]}
+        tone={isGranted ? "accent" : "neutral"}
+        title={getMetricName(kind, t)}
+        subtitle={describeLatest()}
+        trailing={
+          <Pill
+            label={t(isGranted ? "wearables.access.granted" : "wearables.access.denied")}
+            tone={isGranted ? "positive" : "neutral"}
+          />
+        }
+      />
+    );
+  }
+
+  return <MetricGroups renderRow={renderRow} />;
+}
