@@ -5,7 +5,6 @@ import {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
-  withPlugins,
   type ConfigPlugin,
 } from "expo/config-plugins";
 
@@ -104,11 +103,15 @@ const withRationaleActivityIntents: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-export const withHealthConnectAccess: ConfigPlugin = (config) =>
-  withPlugins(config, [
-    [AndroidConfig.Permissions.withPermissions, HEALTH_PERMISSIONS],
-    withRationaleActivitySource,
-    // Mods run in reverse order, so this one sees the manifest that the library's plugin wrote.
-    withRationaleActivityIntents,
-    "react-native-health-connect",
-  ]);
+/**
+ * Expo registers the mods of `plugins` after these and runs the last registered mod first, so
+ * `withRationaleActivityIntents` receives the manifest that the library's plugin has written.
+ */
+export const withHealthConnectAccess: ConfigPlugin = (config) => {
+  const plugins = [...(config.plugins ?? []), "react-native-health-connect"];
+  const permitted = AndroidConfig.Permissions.withPermissions(
+    { ...config, plugins },
+    HEALTH_PERMISSIONS,
+  );
+  return withRationaleActivityIntents(withRationaleActivitySource(permitted));
+};

@@ -44,20 +44,36 @@ function commitImport(
   };
 }
 
-function importRecentDays(
-  link: WearableLink,
-  access: HealthAccess,
-): AppThunk<Promise<WearableLink | null>> {
+/** Stores the current permissions before any read, so that a denied metric disappears at once. */
+function refreshAccess(link: WearableLink): AppThunk<Promise<WearableLink | null>> {
+  return async (dispatch, _getState, { healthData, crashReporter }) => {
+    let access: HealthAccess;
+    try {
+      if ((await healthData.getAvailability()) !== "available") return null;
+      access = await healthData.getAccess();
+    } catch (error) {
+      // A failed permission query is not a revocation, so `grantedMetrics` stays as it is.
+      crashReporter.reportError(error);
+      await dispatch(commitImport(link, [], { hasReadError: true }));
+      return null;
+    }
+    const isUnchanged =
+      access.canReadInBackground === link.canReadInBackground &&
+      access.grantedMetrics.join() === link.grantedMetrics.join();
+    return isUnchanged ? link : dispatch(commitImport(link, [], access));
+  };
+}
+
+function importRecentDays(link: WearableLink): AppThunk<Promise<WearableLink | null>> {
   return async (dispatch, _getState, { clock }) => {
     const { today, now } = readClock(clock);
-    const requests = access.grantedMetrics.map((metric) => ({
+    const requests = link.grantedMetrics.map((metric) => ({
       metric,
       range: getRecentReadRange(link.importedRanges?.[metric], today),
     }));
     const reads = await dispatch(readMetrics(requests));
     return dispatch(
       commitImport(link, reads, {
-        ...access,
         hasReadError: reads.length < requests.length,
         ...(reads.length > 0 && { lastReadAt: toInstant(now) }),
       }),
@@ -86,29 +102,14 @@ function importHistory(
 }
 
 function runImport(isBackground: boolean): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { healthData, crashReporter }) => {
-    const link = getState().storage.documents.wearableLink;
-    if (!link) return;
-
-    let access: HealthAccess;
-    try {
-      if ((await healthData.getAvailability()) !== "available") return;
-      access = await healthData.getAccess();
-    } catch (error) {
-      // A failed permission query is not a revocation, so `grantedMetrics` stays as it is.
-      crashReporter.reportError(error);
-      await dispatch(commitImport(link, [], { hasReadError: true }));
-      return;
-    }
-
-    if (isBackground && !access.canReadInBackground) {
-      await dispatch(commitImport(link, [], access));
-      return;
-    }
-    const updatedLink = await dispatch(importRecentDays(link, access));
+  return async (dispatch, getState) => {
+    const storedLink = getState().storage.documents.wearableLink;
+    const link = storedLink && (await dispatch(refreshAccess(storedLink)));
+    if (!link || (isBackground && !link.canReadInBackground)) return;
+    const updatedLink = await dispatch(importRecentDays(link));
     // The background quota is lower, so only the foreground reads history.
     if (updatedLink && !isBackground) {
-      await dispatch(importHistory(updatedLink, access.grantedMetrics));
+      await dispatch(importHistory(updatedLink, updatedLink.grantedMetrics));
     }
   };
 }
