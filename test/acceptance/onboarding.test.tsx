@@ -10,11 +10,12 @@ async function openDetailsStep(services = createFakeServices()) {
   return app;
 }
 
-test("acceptance 1: a new Crohn's profile shows a provisional dash", async () => {
+test("acceptance 1: a new Crohn's profile shows a provisional dash and the first coach mark", async () => {
   await openDetailsStep();
   await pressButton("Get started");
 
   expect(screen.getByRole("button", { name: "Wellness score —, provisional" })).toBeVisible();
+  expect(screen.getByText("One check-in a day")).toBeVisible();
 });
 
 test("onboarding stores the details, a device ID and the start of the trial", async () => {
