@@ -28,45 +28,56 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const styles = useStyles();
   const showSnackbar = useSnackbar();
   return (
-    <View role="tablist" style={[styles.bar, { bottom: insets.bottom + GAP }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
-        const isSelected = index === state.index;
-        const color = isSelected ? "primary" : "secondary";
-        const label = t(`common.tabs.${name}`);
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-            onPress={() => {
-              showSnackbar(null);
-              navigation.navigate(name);
-            }}
-          >
-            <Icon
-              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-              size={22}
-              color={color}
-            />
-            <Text
-              variant="labelStrong"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+    <>
+      <View style={[styles.backdrop, { height: insets.bottom + GAP + TAB_BAR_HEIGHT / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom: insets.bottom + GAP }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const isSelected = index === state.index;
+          const color = isSelected ? "primary" : "secondary";
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+              onPress={() => {
+                showSnackbar(null);
+                navigation.navigate(name);
+              }}
             >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon
+                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                size={22}
+                color={color}
+              />
+              <Text
+                variant="labelStrong"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  // Content scrolls out of view behind the bar, and does not reappear under the system buttons.
+  backdrop: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: "absolute",
     left: SCREEN_INSET,

@@ -8,7 +8,7 @@ import { CheckInFooter } from "@/lib/features/checkIn/CheckInFooter";
 import { EditObserver } from "@/lib/features/checkIn/EditObserver";
 import { useCheckInEditor } from "@/lib/features/checkIn/useCheckInEditor";
 import { useTranslate } from "@/lib/i18n/useTranslate";
-import { RADII, SCREEN_INSET } from "@/lib/ui/theme/metrics";
+import { RADII, SCREEN_INSET, TAB_BAR_HEIGHT } from "@/lib/ui/theme/metrics";
 import { createStyles } from "@/lib/ui/theme/ThemeContext";
 
 import { CheckInFormContent } from "./CheckInFormContent";
@@ -26,9 +26,12 @@ const CheckInTabForm = memo(function CheckInTabForm({ navigation, onEditsChange 
       title={t("checkIn.title")}
       subtitle={t(editor.day.checkIn ? "checkIn.editSubtitle" : "checkIn.newSubtitle")}
       footer={
-        <View style={styles.footer}>
-          <CheckInFooter editor={editor} onSaved={() => navigation.navigate("Home")} />
-        </View>
+        <>
+          <View style={styles.backdrop} />
+          <View style={styles.footer}>
+            <CheckInFooter editor={editor} onSaved={() => navigation.navigate("Home")} />
+          </View>
+        </>
       }
     >
       <EditObserver editor={editor} onChange={onEditsChange} />
@@ -49,6 +52,15 @@ export function CheckInScreen({
 }
 
 const useStyles = createStyles((colors) => ({
+  // Hides the form in the gap between the footer and the tab bar.
+  backdrop: {
+    position: "absolute",
+    top: RADII.card,
+    left: 0,
+    right: 0,
+    bottom: -TAB_BAR_HEIGHT,
+    backgroundColor: colors.background,
+  },
   footer: {
     marginHorizontal: SCREEN_INSET,
     marginBottom: 8,

@@ -6,6 +6,7 @@ import { TabScreen } from "@/app/navigation/TabScreen";
 import type { CheckInRequest } from "@/lib/features/checkIn/useCheckInEditor";
 import { CoachMarkTarget } from "@/lib/features/home/CoachMarkTarget";
 import { QuickActions } from "@/lib/features/home/QuickActions";
+import { StoolLogUpdateNotice } from "@/lib/features/home/StoolLogUpdateNotice";
 import { TodayCard } from "@/lib/features/home/TodayCard";
 import { useCoachMarks } from "@/lib/features/home/useCoachMarks";
 import { useTodayModel } from "@/lib/features/home/useTodayModel";
@@ -25,7 +26,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
   const today = useToday();
   const showSnackbar = useSnackbar();
   const { status, model } = useTodayModel();
-  const { warningDay } = model;
+  const { warningDay, outdatedDate } = model;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const targetProps = {
     coachMarks: useCoachMarks(),
@@ -69,6 +70,12 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
           onOpenStoolLog={() => navigation.navigate("StoolLog")}
         />
       </CoachMarkTarget>
+      {outdatedDate !== null && (
+        <StoolLogUpdateNotice
+          date={outdatedDate}
+          onUpdate={() => openCheckIn({ date: outdatedDate, prefill: "stoolLog" })}
+        />
+      )}
       <CoachMarkTarget id="flareRisk" {...targetProps}>
         <HomeFlareRisk />
       </CoachMarkTarget>

@@ -2,14 +2,12 @@ import type { ReactElement } from "react";
 
 import type { CheckInRequest } from "@/lib/features/checkIn/useCheckInEditor";
 import { useLateNightDate } from "@/lib/features/checkIn/useLateNightDate";
-import { useToday } from "@/lib/features/shell/storeHooks";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import type { LocalDate } from "@/lib/time/localDate";
 import { Button } from "@/lib/ui/Button";
 import { Card } from "@/lib/ui/Card";
 import { IconButton } from "@/lib/ui/IconButton";
 import { Column, Row } from "@/lib/ui/Layout";
-import { Notice } from "@/lib/ui/Notice";
 import { Text } from "@/lib/ui/Text";
 
 import type { TodayModel } from "./buildTodayModel";
@@ -24,9 +22,7 @@ type Props = {
 
 export function TodayCard({ model, onCheckIn, onOpenDay, onOpenHistory }: Props): ReactElement {
   const t = useTranslate();
-  const today = useToday();
   const lateNightDate = useLateNightDate();
-  const { outdatedDate } = model;
   return (
     <Card isHero>
       <Row gap={0} align="flex-start">
@@ -77,19 +73,6 @@ export function TodayCard({ model, onCheckIn, onOpenDay, onOpenHistory }: Props)
           />
         )}
       </Row>
-      {outdatedDate !== null && (
-        <Notice
-          tone="accent"
-          icon="sync"
-          message={t(outdatedDate === today ? "home.update.today" : "home.update.yesterday")}
-        >
-          <Button
-            variant={model.isCheckedIn ? "primary" : "secondary"}
-            label={t("home.update.action")}
-            onPress={() => onCheckIn({ date: outdatedDate, prefill: "stoolLog" })}
-          />
-        </Notice>
-      )}
     </Card>
   );
 }

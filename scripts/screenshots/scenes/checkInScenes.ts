@@ -13,7 +13,7 @@ export const checkInScenes: Scene[] = [
       await capture("stool-logged");
       await app.pressButton(/^Stool log/);
       await capture("stool-log");
-      await app.pressButton(/^6:10/);
+      await app.pressButton(/6:10/);
       await app.pressRole("switch", /Liquid/);
       await capture("stool-details");
     },
