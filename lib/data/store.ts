@@ -19,6 +19,8 @@ export type ThunkContext = AppServices & {
   storageQueue: SerialQueue;
   /** Orders backups, snapshots, restores and deletions. Enter it before `storageQueue`. */
   transferQueue: SerialQueue;
+  /** Orders the runs of clinic sync. Enter it before `storageQueue`. */
+  clinicQueue: SerialQueue;
 };
 
 export type AppThunk<Result> = ThunkAction<Result, AppState, ThunkContext, UnknownAction>;
@@ -30,6 +32,7 @@ export function createAppStore(services: AppServices): AppStore {
     ...services,
     storageQueue: new SerialQueue(),
     transferQueue: new SerialQueue(),
+    clinicQueue: new SerialQueue(),
   };
   return configureStore({
     reducer: { clock: clockReducer, storage: storageReducer },

@@ -61,6 +61,15 @@ function getOffsetMs(epochMs: number, timeZone: string): number {
   return hasTransition ? calculateOffsetMs(epochMs, cache) : offsetMs;
 }
 
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    getZoneCache(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
 }

@@ -4,26 +4,19 @@ import { Alert } from "react-native";
 
 import type { Dialogs } from "@/lib/ports/Dialogs";
 import type { LocalDate } from "@/lib/time/localDate";
-import { toLocalDateTime, type LocalDateTime } from "@/lib/time/zonedTime";
+import { toEpochMs, toLocalDateTime, type LocalDateTime } from "@/lib/time/zonedTime";
 
-/**
- * The pickers exchange instants. Both sides read them in UTC, which has no daylight saving and does
- * not depend on the zone that Hermes cached at startup.
- */
-const PICKER_TIME_ZONE = "UTC";
+import { readDeviceTimeZone } from "./createSystemClock";
 
 type PickerOptions = Parameters<typeof DateTimePickerAndroid.open>[0];
 
-function toPickerDate(date: LocalDate, time = "12:00"): Date {
-  return new Date(`${date}T${time}:00Z`);
-}
-
-function openPicker(options: PickerOptions): Promise<LocalDateTime | null> {
+/** The pickers exchange instants. Both sides read them in `timeZone`, not in Hermes's cached zone. */
+function openPicker(options: PickerOptions, timeZone: string): Promise<LocalDateTime | null> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       ...options,
-      timeZoneName: PICKER_TIME_ZONE,
-      onValueChange: (_event, date) => resolve(toLocalDateTime(date.getTime(), PICKER_TIME_ZONE)),
+      timeZoneName: timeZone,
+      onValueChange: (_event, date) => resolve(toLocalDateTime(date.getTime(), timeZone)),
       onDismiss: () => resolve(null),
       onError: reject,
     });
@@ -46,21 +39,32 @@ export function createAndroidDialogs(): Dialogs {
       }),
 
     async pickDate({ value, minDate, maxDate }) {
-      const picked = await openPicker({
-        mode: "date",
-        value: toPickerDate(value),
-        ...(minDate && { minimumDate: toPickerDate(minDate) }),
-        ...(maxDate && { maximumDate: toPickerDate(maxDate) }),
-      });
+      // Android's calendar reads its limits in the device's zone, whatever zone is passed.
+      const timeZone = readDeviceTimeZone();
+      const toNoon = (date: LocalDate): Date =>
+        new Date(toEpochMs({ date, time: "12:00" }, timeZone));
+      const picked = await openPicker(
+        {
+          mode: "date",
+          value: toNoon(value),
+          ...(minDate && { minimumDate: toNoon(minDate) }),
+          ...(maxDate && { maximumDate: toNoon(maxDate) }),
+        },
+        timeZone,
+      );
       return picked?.date ?? null;
     },
 
     async pickTime(value) {
-      const picked = await openPicker({
-        mode: "time",
-        value: toPickerDate("2000-01-01", value),
-        is24Hour: getCalendars()[0].uses24hourClock ?? true,
-      });
+      // In UTC, daylight saving skips no time.
+      const picked = await openPicker(
+        {
+          mode: "time",
+          value: new Date(`2000-01-01T${value}:00Z`),
+          is24Hour: getCalendars()[0].uses24hourClock ?? true,
+        },
+        "UTC",
+      );
       return picked?.time ?? null;
     },
   };
