@@ -1,5 +1,7 @@
 import type { Page } from "playwright-core";
 
+import { enlargeText, restoreText } from "./largeText";
+
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
 const LAYOUT_DELAY_MS = 450;
@@ -23,15 +25,26 @@ async function captureViewport(
   await page.screenshot({ path, style: HIDE_DEV_TOOLS });
 }
 
-/** Writes both themes at both phone sizes, and one image of the whole scrolling content. */
+async function captureFullHeight(
+  page: Page,
+  path: string,
+  scheme: "dark" | "light",
+  viewport: typeof PHONE,
+): Promise<void> {
+  const overflow = await page.evaluate<number>(MEASURE_OVERFLOW);
+  const height = Math.min(viewport.height + overflow, MAX_FULL_HEIGHT);
+  await captureViewport(page, path, scheme, { ...viewport, height });
+}
+
+/** Writes both themes at both phone sizes, then the whole scrolling content at two text sizes. */
 export async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
-  await captureViewport(page, `${pathPrefix}.dark-360.png`, "dark", SMALL_PHONE);
-  await captureViewport(page, `${pathPrefix}.light-360.png`, "light", SMALL_PHONE);
   await captureViewport(page, `${pathPrefix}.light-390.png`, "light", PHONE);
   await captureViewport(page, `${pathPrefix}.dark-390.png`, "dark", PHONE);
-  const overflow = await page.evaluate<number>(MEASURE_OVERFLOW);
-  if (overflow === 0) return;
-  const height = Math.min(PHONE.height + overflow, MAX_FULL_HEIGHT);
-  await captureViewport(page, `${pathPrefix}.full.png`, "dark", { ...PHONE, height });
+  await captureFullHeight(page, `${pathPrefix}.full.png`, "dark", PHONE);
+  await captureViewport(page, `${pathPrefix}.dark-360.png`, "dark", SMALL_PHONE);
+  await captureViewport(page, `${pathPrefix}.light-360.png`, "light", SMALL_PHONE);
+  await page.evaluate(enlargeText);
+  await captureFullHeight(page, `${pathPrefix}.large-text.png`, "light", SMALL_PHONE);
+  await page.evaluate(restoreText);
   await page.setViewportSize(PHONE);
 }
