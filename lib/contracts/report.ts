@@ -15,3 +15,6 @@ export type Report = z.infer<typeof reportSchema>;
 
 /** A report whose PDF has not been deleted. */
 export type StoredReport = Report & { filePath: string };
+
+/** In points, 72 to the inch. */
+export type PaperSize = { width: number; height: number };

@@ -1,5 +1,4 @@
-/** In points, 72 to the inch. */
-export type PaperSize = { width: number; height: number };
+import type { PaperSize } from "@/lib/contracts/report";
 
 export type PrintJob = {
   /** A complete document. It is rendered without scripts, and its `@page` rule sets the margins. */

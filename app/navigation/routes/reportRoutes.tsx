@@ -1,3 +1,7 @@
+import { ReportBuilderScreen } from "@/app/screens/report/ReportBuilderScreen";
+
+import { Stack } from "../Stack";
+
 export type ReportParams = { ReportBuilder: undefined; Paywall: undefined };
 
-export const reportRoutes = <></>;
+export const reportRoutes = <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />;

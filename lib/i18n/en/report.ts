@@ -1,4 +1,59 @@
+import { reportPdf } from "./reportPdf";
+
 export const report = {
+  pdf: reportPdf,
+  builder: {
+    title: "Create a report",
+    period: "Period",
+    presets: {
+      lastVisit: "Since last visit",
+      week: "7 days",
+      month: "30 days",
+      quarter: "90 days",
+      year: "12 months",
+      custom: "Custom",
+    },
+    startDate: "From",
+    endDate: "To",
+    rangeProblems: {
+      reversed: "The first day must be on or before the last day.",
+      future: "The last day can’t be in the future.",
+      tooLong: "A report covers up to {{count}} years. Choose a later first day.",
+    },
+    emptyTitle: "Nothing was logged in this period",
+    emptyMessage: "The report would have no scores. Choose a longer period, or check in first.",
+    warningDays_one: "Page one lists the warning signs from {{count}} day.",
+    warningDays_other: "Page one lists the warning signs from {{count}} days.",
+    sectionsTitle: "Also include",
+    create: "Create PDF",
+    progress: { collecting: "Collecting entries…", printing: "Laying out the pages…" },
+    errors: {
+      unreadable:
+        "Some entries that this report needs can’t be read, so it was not created. Try another period, or fewer sections.",
+      failed:
+        "The PDF could not be created, and no free report was used. Check that your phone has free space, then try again.",
+    },
+  },
+  sections: {
+    questions: { title: "Your questions", hint: "Saved for the next appointment" },
+    symptoms: { title: "Symptom charts", hint: "Stools, pain, urgency, blood and energy" },
+    customSymptoms: { title: "Custom symptoms", hint: "A chart for each one" },
+    medications: { title: "Medicines", hint: "Doses, changes and steroid days" },
+    adherence: { title: "Adherence", hint: "Doses taken, skipped and missed" },
+    betweenDoses: { title: "Between Doses", hint: "Scores across the dose cycle" },
+    wearables: { title: "Watch data", hint: "Heart rate, sleep and activity" },
+    labs: { title: "Lab results", hint: "The values you typed in" },
+    dailyLog: { title: "Daily table", hint: "Every check-in, one row a day" },
+    notes: { title: "Check-in notes", hint: "Printed exactly as you wrote them" },
+  },
+  ready: {
+    title: "Report",
+    heading: "Your report is ready",
+    heading_caregiver: "The report is ready",
+    message: "{{range}}. It stays in Records, so you can share it again at any time.",
+    open: "Open PDF",
+    createAnother: "Create another report",
+  },
   actions: { open: "Open", share: "Share", email: "Email", save: "Save a copy" },
   actionHints: {
     open: "Read it or print it",

@@ -1,0 +1,136 @@
+import { findNextAppointment } from "@/lib/domain/appointments/appointmentTimeline";
+import { getCanonicalUnit } from "@/lib/domain/labs/labUnits";
+import { listLabSeries, type LabResult } from "@/lib/domain/labs/listLabResults";
+import type { Treatment } from "@/lib/domain/report/listTreatments";
+import { hasSection } from "@/lib/domain/report/ReportSource";
+import { formatLabNumber, getLabTestName } from "@/lib/features/records/formatLabValue";
+import { MISSING_VALUE } from "@/lib/i18n/format";
+import { countDays, type LocalDate } from "@/lib/time/localDate";
+
+import type { ReportModel } from "../buildReportModel";
+import { describeDates } from "../describeFigures";
+import { describePhase } from "./renderMedications";
+import type { SummaryCell, SummaryList } from "./SummaryList";
+
+function describeDose({ phase, taper }: Treatment, { t }: ReportModel): string {
+  if (!phase) return MISSING_VALUE;
+  const schedule = describePhase(phase, t);
+  if (!taper) return schedule;
+  const { stepNumber, stepCount } = taper;
+  return t("report.pdf.treatment.taper", { schedule, stepNumber, stepCount });
+}
+
+function describeDosesTaken({ adherence, doses }: Treatment, { t }: ReportModel): string {
+  if (adherence) {
+    const { takenCount: taken, dueCount: due, percent } = adherence;
+    return t("report.pdf.treatment.adherence", { taken, due, percent });
+  }
+  const count = doses.filter(({ status }) => status === "taken").length;
+  return count > 0 ? t("report.pdf.treatment.asNeeded", { count }) : MISSING_VALUE;
+}
+
+function describeStatus(treatment: Treatment, { t, formatDate }: ReportModel): SummaryCell {
+  const { status, phase, course, lastTakenDate, nextDoseDate } = treatment;
+  const describe = (key: "starts" | "ends" | "ended" | "last", date?: LocalDate): string =>
+    date ? t(`report.pdf.treatment.${key}`, { date: formatDate(date) }) : "";
+
+  if (status === "paused") return { strong: t("report.pdf.treatment.paused") };
+  if (status === "planned") return { strong: describe("starts", course?.startDate) };
+  if (status === "ended") {
+    return { strong: describe("ended", course?.endDate) || describe("last", lastTakenDate) };
+  }
+  if (phase?.scheduleType === "daily") return { text: describe("ends", course?.endDate) };
+  if (!nextDoseDate) return { text: describe("last", lastTakenDate) };
+  const lastDay = lastTakenDate ? formatDate(lastTakenDate) : MISSING_VALUE;
+  return { text: `${lastDay} / ${formatDate(nextDoseDate)}` };
+}
+
+function buildTreatmentList(model: ReportModel): SummaryList {
+  const { source, treatments, t, formatDate } = model;
+  const hasAdherence = hasSection(source, "adherence");
+  return {
+    title: t("report.pdf.treatment.title"),
+    emptyText: t("report.pdf.treatment.empty"),
+    columns: [
+      { label: t("report.pdf.treatment.medicine"), share: hasAdherence ? 19 : 30 },
+      { label: t("report.pdf.treatment.dose"), share: hasAdherence ? 28 : 35 },
+      { label: t("report.pdf.treatment.since"), share: 13 },
+      ...(hasAdherence ? [{ label: t("report.pdf.treatment.taken"), share: 18 }] : []),
+      { label: t("report.pdf.treatment.status"), share: 22 },
+    ],
+    rows: treatments.map((treatment) => {
+      const { medication, course, status } = treatment;
+      return [
+        { strong: medication.name },
+        { text: describeDose(treatment, model) },
+        { text: course && status !== "planned" ? formatDate(course.startDate) : MISSING_VALUE },
+        ...(hasAdherence ? [{ text: describeDosesTaken(treatment, model) }] : []),
+        describeStatus(treatment, model),
+      ];
+    }),
+  };
+}
+
+/** The latest result may be older than the range, because it is still the one a doctor asks for. */
+function buildLabList({ source, t, formatDate }: ReportModel): SummaryList {
+  const labReports = source.labReports.filter(({ date }) => date <= source.range.endDate);
+  const describePrevious = (result: LabResult | undefined): SummaryCell =>
+    result
+      ? { text: formatLabNumber(result), muted: formatDate(result.date) }
+      : { text: MISSING_VALUE };
+  return {
+    title: t("report.pdf.labs.title"),
+    emptyText: t("report.pdf.labs.empty"),
+    columns: [
+      { label: t("report.pdf.labs.test"), share: 43 },
+      { label: t("report.pdf.labs.latest"), share: 29 },
+      { label: t("report.pdf.labs.previous"), share: 28 },
+    ],
+    rows: listLabSeries(labReports).map(({ test, results, latest }) => [
+      { text: getLabTestName(test, t), muted: getCanonicalUnit(test) },
+      { strong: formatLabNumber(latest), muted: formatDate(latest.date) },
+      describePrevious(results.at(-2)),
+    ]),
+  };
+}
+
+function buildWarningList(model: ReportModel): SummaryList {
+  const { warningEpisodes, t } = model;
+  return {
+    title: t("report.pdf.warnings.title"),
+    emptyText: t("report.pdf.warnings.empty"),
+    columns: [
+      { label: t("report.pdf.date"), share: 39 },
+      { label: t("report.pdf.warnings.entry"), share: 61 },
+    ],
+    rows: warningEpisodes.map((episode) => {
+      const values = { count: countDays(episode), stoolCount: episode.maxStoolCount };
+      return [
+        { text: describeDates(episode, model) },
+        { text: t(`report.pdf.warnings.signs.${episode.sign}`, values) },
+      ];
+    }),
+  };
+}
+
+function buildQuestionLists({ source, t, formatDate }: ReportModel): SummaryList[] {
+  const appointment = findNextAppointment(source.appointments, source.today);
+  if (!appointment || appointment.questions.length === 0) return [];
+  return [
+    {
+      title: t("report.pdf.questions.title", { date: formatDate(appointment.date) }),
+      columns: [{ share: 4 }, { share: 96 }],
+      rows: appointment.questions.map((text, index) => [{ muted: `${index + 1}.` }, { text }]),
+    },
+  ];
+}
+
+/** The lists of page one from top to bottom. An inner array holds lists that stand side by side. */
+export function buildSummaryLists(model: ReportModel): SummaryList[][] {
+  const { source } = model;
+  return [
+    hasSection(source, "medications") ? [buildTreatmentList(model)] : [],
+    [...(hasSection(source, "labs") ? [buildLabList(model)] : []), buildWarningList(model)],
+    hasSection(source, "questions") ? buildQuestionLists(model) : [],
+  ];
+}
