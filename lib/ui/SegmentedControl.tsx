@@ -42,7 +42,7 @@ export function SegmentedControl<Value>({
                 variant="captionStrong"
                 color={isSelected ? "onAccent" : "secondary"}
                 isCentered
-                style={options.length > 4 && styles.compactLabel}
+                style={options.length > 4 ? styles.compactLabel : styles.label}
               >
                 {option.label}
               </Text>
@@ -76,5 +76,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADII.control - 3,
   },
   selected: { backgroundColor: colors.accentFill },
+  label: { paddingHorizontal: 4 },
   compactLabel: { fontSize: 12, letterSpacing: -0.2 },
 }));

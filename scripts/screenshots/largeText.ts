@@ -1,18 +1,27 @@
 // These functions run in the page. A browser has no font scale, so they imitate Android's 200%.
 
 type Fiber = {
+  type: unknown;
   return: Fiber | null;
-  memoizedProps?: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number };
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number };
 };
 
 export function enlargeText(): void {
   const rules = [
-    ...document.querySelectorAll<HTMLElement>("div[dir], h1[dir], input, textarea"),
+    ...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input"),
   ].map((element, index) => {
-    // The limits of a `Text` are not in the DOM, but in the props of the React element above it.
-    const fiber = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"))?.[1] as
-      Fiber | undefined;
-    const props = { ...fiber?.return?.return?.memoizedProps, ...fiber?.return?.memoizedProps };
+    // The limits of a `Text` are not in the DOM, but in the props of the components above it.
+    const props: Fiber["memoizedProps"] = {};
+    const hostFiber = Object.entries(element).find(([key]) =>
+      key.startsWith("__reactFiber"),
+    )?.[1] as Fiber | undefined;
+    for (
+      let fiber = hostFiber?.return;
+      fiber && typeof fiber.type !== "string";
+      fiber = fiber.return
+    ) {
+      Object.assign(props, fiber.memoizedProps);
+    }
     const { fontSize, lineHeight } = getComputedStyle(element);
     // Android 14 doubles small text, and adds about 14 sp to larger text.
     const systemScale = Math.min(2, 1 + 14 / parseFloat(fontSize));
