@@ -4,6 +4,8 @@ import {
   HEALTH_METRICS,
   type HealthMetric,
   type HealthSample,
+  type SleepSession,
+  type TimeInterval,
   type WearableLink,
 } from "@/lib/contracts/health";
 import { addDays } from "@/lib/time/localDate";
@@ -54,4 +56,23 @@ export function buildShiftedSeries(
 /** Every metric is granted unless `overrides` says otherwise. */
 export function buildWearableLink(overrides: Partial<WearableLink> = {}): WearableLink {
   return { linkedAt: "2026-10-01T08:00:00.000Z", grantedMetrics: HEALTH_METRICS, ...overrides };
+}
+
+/** `start` and `end` are `YYYY-MM-DDTHH:mm` in UTC. */
+export function buildTimeInterval(start: string, end: string): TimeInterval {
+  return { startMs: Date.parse(`${start}Z`), endMs: Date.parse(`${end}Z`) };
+}
+
+export function buildSleepSession(
+  start: string,
+  end: string,
+  overrides: Partial<SleepSession> = {},
+): SleepSession {
+  return {
+    ...buildTimeInterval(start, end),
+    endDate: end.slice(0, 10),
+    awakeIntervals: [],
+    sourceDevice: WATCH_APP,
+    ...overrides,
+  };
 }
