@@ -6,9 +6,9 @@ import {
   type DateRange,
   type LocalDate,
 } from "@/lib/time/localDate";
-import { toLocalDate } from "@/lib/time/zonedTime";
 
 import { MAX_EARLY_DAY_COUNT, MISSED_AFTER_MS, type Dose } from "./Dose";
+import { getCreatedDate } from "./getMedicationStatus";
 import { listScheduledDoses } from "./listScheduledDoses";
 import { joinPhases, shiftPhases, slicePhasesBefore, slicePhasesFrom } from "./phaseOperations";
 
@@ -34,7 +34,7 @@ export function hasDoseHistory(
   medication: Medication,
   { doses, today, timeZone }: ChangeContext,
 ): boolean {
-  const createdDate = toLocalDate(Date.parse(medication.createdAt), timeZone);
+  const createdDate = getCreatedDate(medication, timeZone);
   const startDate = medication.phases[0]?.startDate ?? today;
   return doses.some(isSettled) || getLaterDate(createdDate, startDate) < today;
 }

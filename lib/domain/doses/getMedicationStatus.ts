@@ -1,5 +1,6 @@
 import type { Medication } from "@/lib/contracts/medication";
 import type { LocalDate } from "@/lib/time/localDate";
+import { toLocalDate } from "@/lib/time/zonedTime";
 
 import { endsOnOrAfter } from "./findPhase";
 
@@ -10,4 +11,8 @@ export function getMedicationStatus(medication: Medication, date: LocalDate): Me
   if (!medication.active) return "stopped";
   if (medication.pausedPhases) return "paused";
   return medication.phases.some((phase) => endsOnOrAfter(phase, date)) ? "current" : "finished";
+}
+
+export function getCreatedDate(medication: Medication, timeZone: string): LocalDate {
+  return toLocalDate(Date.parse(medication.createdAt), timeZone);
 }

@@ -3,7 +3,7 @@ import { getIntervalDays } from "@/lib/domain/doses/listScheduledDoses";
 
 import { isMethotrexate } from "./searchCatalog";
 
-const METHOTREXATE_MIN_INTERVAL_DAYS = 7;
+export const METHOTREXATE_INTERVAL_DAYS = 7;
 
 /** Methotrexate is a weekly medication, and taking it daily has been fatal. */
 export function requiresFrequencyConfirmation(
@@ -12,6 +12,6 @@ export function requiresFrequencyConfirmation(
 ): boolean {
   return (
     isMethotrexate(name) &&
-    phases.some((phase) => getIntervalDays(phase) < METHOTREXATE_MIN_INTERVAL_DAYS)
+    phases.some((phase) => getIntervalDays(phase) < METHOTREXATE_INTERVAL_DAYS)
   );
 }

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { useController } from "react-hook-form";
+
+import { medicationClassSchema } from "@/lib/contracts/medication";
+import { useTranslate } from "@/lib/i18n/useTranslate";
+import { Chip } from "@/lib/ui/Chip";
+import { Field } from "@/lib/ui/Field";
+import { Row } from "@/lib/ui/Layout";
+
+import type { MedicationControl } from "./MedicationValues";
+import { OptionCard } from "./OptionCard";
+
+const OTHER_CLASSES = medicationClassSchema.exclude(["biologic"]).options;
+
+export function ClassCard({ control }: { control: MedicationControl }): ReactElement {
+  const t = useTranslate();
+  const { field } = useController({ control, name: "medicationClass" });
+  const isBiologic = field.value === "biologic";
+  return (
+    <OptionCard
+      title={t("medications.classes.biologic")}
+      subtitle={t("medications.editor.biologicHint")}
+      isEnabled={isBiologic}
+      isExpanded={!isBiologic}
+      onChange={(isEnabled) => field.onChange(isEnabled ? "biologic" : "other")}
+    >
+      <Field label={t("medications.editor.class")}>
+        <Row role="radiogroup" isWrapping gap={0} style={{ columnGap: 8 }}>
+          {OTHER_CLASSES.map((value) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={t(`medications.classes.${value}`)}
+              isSelected={field.value === value}
+              onPress={() => field.onChange(value)}
+            />
+          ))}
+        </Row>
+      </Field>
+    </OptionCard>
+  );
+}
