@@ -6,6 +6,7 @@ import { ReminderOptionsCard } from "@/lib/features/reminders/ReminderOptionsCar
 import { ReminderStatusCard } from "@/lib/features/reminders/ReminderStatusCard";
 import { SystemSettingsCard } from "@/lib/features/reminders/SystemSettingsCard";
 import { UpcomingRemindersCard } from "@/lib/features/reminders/UpcomingRemindersCard";
+import { useNotificationAccess } from "@/lib/features/reminders/useNotificationAccess";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { SectionHeader } from "@/lib/ui/SectionHeader";
 import { Text } from "@/lib/ui/Text";
@@ -14,13 +15,18 @@ export function ReminderSettingsScreen({
   navigation,
 }: StackScreenProps<"ReminderSettings">): ReactElement {
   const t = useTranslate();
+  const accessState = useNotificationAccess("doses");
   return (
     <StackScreen title={t("reminders.settings.title")}>
-      <ReminderStatusCard />
+      <ReminderStatusCard doses={accessState} />
       <SectionHeader title={t("reminders.settings.options")} />
       <ReminderOptionsCard />
-      <SectionHeader title={t("reminders.settings.upcoming")} />
-      <UpcomingRemindersCard onAddMedication={() => navigation.navigate("MedicationEditor")} />
+      {accessState.access === "granted" && (
+        <>
+          <SectionHeader title={t("reminders.settings.upcoming")} />
+          <UpcomingRemindersCard onAddMedication={() => navigation.navigate("MedicationEditor")} />
+        </>
+      )}
       <SectionHeader title={t("reminders.settings.phone")} />
       <SystemSettingsCard />
       <Text variant="caption" color="secondary" style={{ paddingHorizontal: 4 }}>

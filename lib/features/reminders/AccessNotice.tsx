@@ -33,7 +33,6 @@ export function AccessNotice({ channel, access, refreshAccess }: AccessState): R
       message={t(`reminders.access.${access}`, { channel: t(`reminders.channels.${channel}`) })}
     >
       <Button
-        variant="secondary"
         label={t(isRequestable ? "reminders.access.allow" : "reminders.access.openSettings")}
         onPress={isRequestable ? requestPermission.run : openNotificationSettings.run}
       />

@@ -12,7 +12,7 @@ import { Text } from "@/lib/ui/Text";
 
 import { AccessNotice } from "./AccessNotice";
 import { sendTestReminder, TEST_DELAY_SECONDS } from "./sendTestReminder";
-import { useNotificationAccess } from "./useNotificationAccess";
+import { useNotificationAccess, type AccessState } from "./useNotificationAccess";
 
 function EnabledCard(): ReactElement {
   const t = useTranslate();
@@ -44,8 +44,7 @@ function EnabledCard(): ReactElement {
 }
 
 /** Whether reminders can be shown, and a notice for each channel in use that Android blocks. */
-export function ReminderStatusCard(): ReactElement {
-  const doses = useNotificationAccess("doses");
+export function ReminderStatusCard({ doses }: { doses: AccessState }): ReactElement {
   const checkIns = useNotificationAccess("checkIns");
   const appointments = useNotificationAccess("appointments");
   const hasCheckInReminder = useDocument("reminderSettings").checkInReminderTime !== null;

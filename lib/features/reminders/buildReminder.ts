@@ -25,21 +25,20 @@ function buildDoseContent(
   { doses, intervalDays }: PlannedDoseReminder,
   wording: ReminderWording,
 ): ReminderContent {
-  const { t, showsNames, uses24HourClock } = wording;
+  const { t, showsNames } = wording;
   const { date, time, event } = doses[0];
   const isSnoozed = event?.snoozedUntil !== undefined;
-  const isDaily = intervalDays === null;
   const medicationIds = doses.map(({ medicationId }) => medicationId);
   return {
-    title: isDaily
-      ? t("reminders.dose.daily", { count: doses.length })
-      : t("reminders.dose.interval", { interval: describeInterval(intervalDays, t) }),
+    title:
+      intervalDays === null
+        ? t("reminders.dose.daily", { count: doses.length })
+        : t("reminders.dose.interval", { interval: describeInterval(intervalDays, t) }),
     body: joinDetails([
       showsNames &&
         doses.map((dose) => `${dose.medicationName} ${formatDoseAmount(dose)}`).join(", "),
-      isDaily
-        ? t("reminders.dose.dueAt", { time: formatTime(time, uses24HourClock) })
-        : t("reminders.dose.due", { dateTime: describeDateTime({ date, time }, wording) }),
+      // The date tells an unanswered reminder of an earlier day from today's.
+      t("reminders.dose.due", { dateTime: describeDateTime({ date, time }, wording) }),
       isSnoozed && t("reminders.dose.snoozed"),
     ]),
     target: { kind: "dose", date, time, medicationIds, isSnoozed },

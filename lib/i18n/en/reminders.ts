@@ -10,7 +10,6 @@ export const reminders = {
     interval: "Time for the dose you take {{interval}}",
     interval_caregiver: "Time for the dose they take {{interval}}",
     due: "Due {{dateTime}}",
-    dueAt: "Due at {{time}}",
     snoozed: "Snoozed",
   },
   checkIn: {
@@ -58,7 +57,7 @@ export const reminders = {
     allow: "Open setting",
     decline: "Not now",
     title: "Exact timing",
-    hint: "Allow “Alarms & reminders”, or they can be an hour late",
+    hint: "Allow “Alarms & reminders”, so that none is late",
     allowed: "Exact timing is on.",
     denied: "Exact timing is off, so reminders can be late.",
   },
@@ -79,7 +78,7 @@ export const reminders = {
     namesHint: "Medicines and clinicians can then be read on the lock screen",
     phone: "On this phone",
     sound: "Sound and vibration",
-    soundHint: "Set in Android for each kind of reminder",
+    soundHint: "Choose them in Android’s settings",
     advice:
       "Reminders follow local time. After changing time zone, open Ebbline once to move them. If one does not arrive, set Ebbline’s battery use to Unrestricted in Android’s settings.",
   },
