@@ -1,8 +1,15 @@
 import type { BackupFiles, PickedFile } from "@/lib/ports/BackupFiles";
 
+import { createDevSetting } from "../createObservable";
 import { previewFiles } from "./previewFiles";
 
+export const fileWriteMode = createDevSetting<"normal" | "slow" | "failing">(
+  "fileWriteMode",
+  "normal",
+);
+
 const IDLE_DELAY_MS = 5000;
+const SLOW_WRITE_DELAY_MS = 500;
 
 /** The media stand-in displays a file by the type of its blob. */
 const MIME_TYPES: Record<string, string> = {
@@ -48,6 +55,9 @@ export function createPreviewBackupFiles(): BackupFiles {
     },
     readText: async (path) => (await readBlob(path)).text(),
     async appendBytes(path, bytes) {
+      const mode = fileWriteMode.getValue();
+      if (mode === "failing") throw new Error("Write failed: fileWriteMode=failing");
+      if (mode === "slow") await new Promise((resolve) => setTimeout(resolve, SLOW_WRITE_DELAY_MS));
       const storedBlob = (await previewFiles.readFile(path)) ?? new Blob();
       await previewFiles.writeFile(path, new Blob([storedBlob, new Uint8Array(bytes)]));
     },

@@ -11,8 +11,8 @@ import { BackupError } from "./backupErrors";
 import { exportFileSchema, type ExportFile } from "./exportFile";
 
 const BYTE_ORDER_MARK = /^\uFEFF/;
-/** What UTF-8 decoding leaves of a byte in another encoding. UTF-16 also has NUL characters. */
-const UNDECODED_CHARACTER = /[\uFFFD\0]/;
+/** What UTF-8 decoding leaves of another encoding. At the very end, the file was cut off instead. */
+const UNDECODED_CHARACTER = /[\uFFFD\0](?!$)/;
 
 function parseJson(text: string): unknown {
   if (UNDECODED_CHARACTER.test(text)) {
