@@ -40,11 +40,11 @@ describe("wearable setup", () => {
   });
 
   test("denying every metric makes no link and offers Health Connect's settings", async () => {
-    const { healthData, store } = await openSetup();
+    const { healthData, store, services } = await openSetup();
     healthData.denyMetrics(...HEALTH_METRICS);
+    services.dialogs.queueAnswers("Open Health Connect");
 
     await pressButton("Link Health Connect");
-    await pressButton("Open Health Connect");
 
     expect(store.getState().storage.documents.wearableLink).toBeNull();
     expect(healthData.settingsOpenCount).toBe(1);
@@ -86,9 +86,22 @@ describe("wearable setup", () => {
 
   test("Unlink removes the link once it is confirmed", async () => {
     const { services } = await openSetup(LINKED_SEED);
-    services.dialogs.queueAnswers("Unlink and keep");
+    services.dialogs.queueAnswers("Keep data");
     await pressButton("Unlink");
     expect(screen.getByRole("button", { name: "Link Health Connect" })).toBeOnTheScreen();
+  });
+
+  test("deleting watch data on Unlink needs a second confirmation", async () => {
+    const { services } = await openSetup(LINKED_SEED);
+    services.dialogs.queueAnswers("Delete data");
+    await pressButton("Unlink");
+    expect(screen.getByText("66 bpm · Today")).toBeOnTheScreen();
+  });
+
+  test("a link that brings no readings points to the watch's own app", async () => {
+    await openSetup();
+    await pressButton("Link Health Connect");
+    expect(await screen.findByText("No readings have arrived")).toBeOnTheScreen();
   });
 
   test("a caregiver cannot link their own watch", async () => {
@@ -118,6 +131,17 @@ describe("flare risk", () => {
     await pressButton(/Resting heart rate is 6 bpm above your usual/);
     expect(screen.getByText("66 bpm")).toBeOnTheScreen();
     expect(screen.getByText("Usual: 59 to 62 bpm")).toBeOnTheScreen();
+  });
+
+  test("the detail screen names a warning sign in place of a low level", async () => {
+    await renderApp({
+      wearableLink: buildWearableLink(),
+      healthSamples: buildShiftedSeries("rhr", 60),
+      checkIns: [buildCheckIn({ pain: 3 })],
+    });
+    await pressButton(/Flare risk/);
+    expect(screen.getByRole("heading", { name: "Warning sign" })).toBeOnTheScreen();
+    expect(screen.getByText("Contact your care team today")).toBeOnTheScreen();
   });
 
   test("the six-hourly task imports readings that update the card", async () => {

@@ -7,6 +7,7 @@ import { FlareRiskMethod } from "@/lib/features/flareRisk/FlareRiskMethod";
 import { FlareRiskSummary } from "@/lib/features/flareRisk/FlareRiskSummary";
 import { useFlareRisk } from "@/lib/features/flareRisk/useFlareRisk";
 import { RangePlaceholder } from "@/lib/features/shell/RangePlaceholder";
+import { WarningNotice } from "@/lib/features/warningSigns/WarningNotice";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 
 export function FlareRiskScreen({ navigation }: StackScreenProps<"FlareRisk">): ReactElement {
@@ -17,6 +18,12 @@ export function FlareRiskScreen({ navigation }: StackScreenProps<"FlareRisk">): 
       {result.status === "ready" ? (
         <>
           <FlareRiskSummary model={result.model} />
+          {result.model.warningDay && (
+            <WarningNotice
+              {...result.model.warningDay}
+              onAddNumber={() => navigation.navigate("Profile")}
+            />
+          )}
           <FlareRiskFactors
             model={result.model}
             onCheckIn={() => navigation.popTo("Tabs", { screen: "CheckIn" })}

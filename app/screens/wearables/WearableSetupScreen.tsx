@@ -14,7 +14,6 @@ import { WearerQuestion, type Wearer } from "@/lib/features/wearables/WearerQues
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Button } from "@/lib/ui/Button";
 import { LoadingState } from "@/lib/ui/LoadingState";
-import { Notice } from "@/lib/ui/Notice";
 
 export function WearableSetupScreen(): ReactElement {
   const t = useTranslate();
@@ -35,6 +34,7 @@ export function WearableSetupScreen(): ReactElement {
   }
 
   if (link) {
+    // The key resets the scroll position on linking and unlinking.
     return (
       <StackScreen key="linked" title={title}>
         {status === "available" ? (
@@ -63,23 +63,12 @@ export function WearableSetupScreen(): ReactElement {
   }
 
   const footer = (
-    <>
-      {actions.wasAccessDenied && (
-        <Notice tone="caution" message={t("wearables.accessDenied")}>
-          <Button
-            variant="secondary"
-            label={t("wearables.openSettings")}
-            onPress={actions.openSettings}
-          />
-        </Notice>
-      )}
-      <Button
-        label={t("wearables.link")}
-        isDisabled={wearer !== "patient"}
-        isPending={actions.link.isPending}
-        onPress={actions.link.run}
-      />
-    </>
+    <Button
+      label={t("wearables.link")}
+      isDisabled={wearer !== "patient"}
+      isPending={actions.link.isPending}
+      onPress={actions.link.run}
+    />
   );
   return (
     <StackScreen title={title} footer={footer}>

@@ -35,10 +35,10 @@ export function FlareRiskFactors({ model, onCheckIn, onOpenWearableSetup }: Prop
               scoreType: scoreTrend.latest.scoreType,
               score: scoreTrend.latest.score,
             })}
-            subtitle={t("flareRisk.symptoms.source", {
-              date: formatRelativeDate(scoreTrend.latest.date, today, t),
-            })}
-            trailing={<BandPill band={scoreTrend.band} hasWarningSigns={model.hasWarningSigns} />}
+            subtitle={formatRelativeDate(scoreTrend.latest.date, today, t)}
+            trailing={
+              <BandPill band={scoreTrend.band} hasWarningSigns={model.warningDay !== null} />
+            }
           />
         ) : (
           <ListRow

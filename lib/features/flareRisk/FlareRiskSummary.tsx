@@ -7,14 +7,13 @@ import { IconTile } from "@/lib/ui/IconTile";
 import { Column, Row } from "@/lib/ui/Layout";
 import { Text } from "@/lib/ui/Text";
 
-import { STATUS_TONES, type FlareRiskModel, type FlareRiskStatus } from "./buildFlareRiskModel";
+import { STATUS_TONES, type FlareRiskModel } from "./buildFlareRiskModel";
 import { FindingList } from "./FindingList";
 
-type Advice = Exclude<FlareRiskStatus, "low" | "insufficientData">;
-
-/** The most serious of the status and the symptoms decides. */
-function selectAdvice({ status, scoreTrend, hasWarningSigns }: FlareRiskModel): Advice | null {
-  if (hasWarningSigns) return "warningSign";
+/** The more serious of the status and the score decides. A warning sign has its own notice. */
+function selectAdvice(model: FlareRiskModel): "watch" | "mildScore" | "elevated" | null {
+  const { status, scoreTrend, warningDay } = model;
+  if (warningDay) return null;
   if (status === "elevated" || scoreTrend?.isHigh) return "elevated";
   if (scoreTrend?.band === "mild") return "mildScore";
   return status === "watch" ? "watch" : null;

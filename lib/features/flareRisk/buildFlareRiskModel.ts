@@ -17,7 +17,7 @@ import {
   type RiskLevel,
 } from "@/lib/domain/insights/assessFlareRisk";
 import type { ScoreTrend } from "@/lib/domain/insights/assessScoreTrend";
-import { detectWarningSigns } from "@/lib/domain/scoring/detectWarningSigns";
+import { detectWarningSigns, type WarningSign } from "@/lib/domain/scoring/detectWarningSigns";
 import { getBandTone } from "@/lib/features/scores/getBandTone";
 import type { Translate } from "@/lib/i18n/translate";
 import { addDays, getEarlierDate, listDates, type LocalDate } from "@/lib/time/localDate";
@@ -40,6 +40,8 @@ export type MetricModel = BaselineComparison & {
   progress: number;
 };
 
+type WarningDay = { date: LocalDate; signs: WarningSign[] };
+
 export type FlareRiskModel = {
   status: FlareRiskStatus;
   /** The tone of the icon, which follows the score band while there is not enough data. */
@@ -48,7 +50,7 @@ export type FlareRiskModel = {
   /** The progress of the most complete metric, while data is arriving and none has a z-score. */
   progress: number | null;
   scoreTrend: ScoreTrend | null;
-  hasWarningSigns: boolean;
+  warningDay: WarningDay | null;
   isLinked: boolean;
   /** The granted metrics only. */
   metrics: MetricModel[];
@@ -73,16 +75,23 @@ export const STATUS_TONES: Record<FlareRiskStatus, Tone> = {
   warningSign: "critical",
 };
 
-/** A sign counts today and tomorrow, and after that until a newer check-in or the end of a week. */
-function hasRecentWarningSigns(records: FlareRiskRecords, scoreTrend: ScoreTrend | null): boolean {
+/**
+ * The latest day with a warning sign. Today and yesterday always count. An earlier day of the recent
+ * window counts unless a later check-in exists.
+ */
+function findWarningDay(
+  records: FlareRiskRecords,
+  scoreTrend: ScoreTrend | null,
+): WarningDay | null {
   const startDate = scoreTrend
     ? getEarlierDate(scoreTrend.latest.date, addDays(records.date, -1))
     : getComparisonWindows(records.date).recent.startDate;
-  return listDates({ startDate, endDate: records.date }).some((date) => {
+  const days = listDates({ startDate, endDate: records.date }).map((date) => {
     const checkIn = records.checkIns.find((candidate) => candidate.date === date);
     const stoolEntries = records.stoolEntries.filter((entry) => entry.date === date);
-    return detectWarningSigns(checkIn, stoolEntries).length > 0;
+    return { date, signs: detectWarningSigns(checkIn, stoolEntries) };
   });
+  return days.findLast(({ signs }) => signs.length > 0) ?? null;
 }
 
 function getStatus(analysis: FlareRiskAnalysis, hasWarningSigns: boolean): FlareRiskStatus {
@@ -110,8 +119,8 @@ function describeMissingData(facts: ModelFacts, t: Translate): string {
 }
 
 function listFindings(facts: ModelFacts, analysis: FlareRiskAnalysis, t: Translate): Finding[] {
-  const { status, scoreTrend, hasWarningSigns } = facts;
-  const findings = hasWarningSigns ? [describeWarningSign(t)] : [];
+  const { status, scoreTrend } = facts;
+  const findings = status === "warningSign" ? [describeWarningSign(t)] : [];
   if (scoreTrend && (scoreTrend.band !== "remission" || status === "insufficientData")) {
     findings.push(describeScore(scoreTrend, t));
   }
@@ -134,8 +143,8 @@ export function buildFlareRiskModel(records: FlareRiskRecords, t: Translate): Fl
   const healthSamples = filterGrantedSamples(records.healthSamples, wearableLink);
   const analysis = analyzeFlareRisk({ date, checkIns, healthSamples });
   const { scoreTrend } = analysis;
-  const hasWarningSigns = hasRecentWarningSigns(records, scoreTrend);
-  const status = getStatus(analysis, hasWarningSigns);
+  const warningDay = findWarningDay(records, scoreTrend);
+  const status = getStatus(analysis, warningDay !== null);
 
   const grantedMetrics = wearableLink?.grantedMetrics ?? [];
   const metrics = analysis.comparisons
@@ -152,7 +161,7 @@ export function buildFlareRiskModel(records: FlareRiskRecords, t: Translate): Fl
     tone: getTone(status, scoreTrend),
     progress: status === "insufficientData" && bestProgress > 0 ? bestProgress : null,
     scoreTrend,
-    hasWarningSigns,
+    warningDay,
     isLinked: wearableLink !== null,
     metrics,
     deniedMetrics: FLARE_METRICS.filter((metric) => !grantedMetrics.includes(metric)),

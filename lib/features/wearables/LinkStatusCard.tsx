@@ -34,6 +34,7 @@ function useLastReadText({ lastReadAt }: WearableLink): string {
 export function LinkStatusCard({ link, actions }: Props): ReactElement {
   const t = useTranslate();
   const lastReadText = useLastReadText(link);
+  const isReading = actions.link.isPending || actions.read.isPending;
 
   if (link.grantedMetrics.length === 0) {
     return (
@@ -44,7 +45,11 @@ export function LinkStatusCard({ link, actions }: Props): ReactElement {
           title={t("wearables.revoked.title")}
           message={t("wearables.revoked.message")}
         >
-          <Button label={t("wearables.openSettings")} onPress={actions.openSettings} />
+          <Button
+            label={t("wearables.revoked.allow")}
+            isPending={actions.link.isPending}
+            onPress={actions.link.run}
+          />
         </EmptyState>
       </Card>
     );
@@ -77,8 +82,8 @@ export function LinkStatusCard({ link, actions }: Props): ReactElement {
       <Row gap={8} isWrapping>
         <Button
           isFlexible
-          label={t(actions.read.isPending ? "wearables.status.reading" : "wearables.status.read")}
-          isPending={actions.read.isPending}
+          label={t(isReading ? "wearables.status.reading" : "wearables.status.read")}
+          isPending={isReading}
           onPress={actions.read.run}
         />
         <Button

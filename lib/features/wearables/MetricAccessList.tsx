@@ -8,6 +8,7 @@ import { formatRelativeDate } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { getTrailingRange } from "@/lib/time/localDate";
 import { ListRow } from "@/lib/ui/ListRow";
+import { Notice } from "@/lib/ui/Notice";
 import { Pill } from "@/lib/ui/Pill";
 
 import { MetricGroups } from "./MetricGroups";
@@ -23,6 +24,7 @@ export function MetricAccessList({ link }: { link: WearableLink }): ReactElement
     "healthSamples",
     getTrailingRange(today, LATEST_SAMPLE_WINDOW_DAYS),
   );
+  const isRead = status === "ready" && link.lastReadAt !== undefined;
 
   function renderRow(metric: HealthMetric): ReactElement {
     const isGranted = link.grantedMetrics.includes(metric);
@@ -31,7 +33,7 @@ export function MetricAccessList({ link }: { link: WearableLink }): ReactElement
 
     function describeLatest(): string | undefined {
       if (!isGranted) return t("wearables.access.hidden");
-      if (status !== "ready" || !link.lastReadAt) return undefined;
+      if (!isRead) return undefined;
       if (!latest) return t("wearables.access.noData", { count: LATEST_SAMPLE_WINDOW_DAYS });
       const date = formatRelativeDate(latest.date, today, t);
       return `${formatMetricValue(kind, latest.value, t)} · ${date}`;
@@ -54,5 +56,18 @@ export function MetricAccessList({ link }: { link: WearableLink }): ReactElement
     );
   }
 
-  return <MetricGroups renderRow={renderRow} />;
+  const hasNoSamples =
+    isRead && !link.hasReadError && link.grantedMetrics.length > 0 && records.length === 0;
+  return (
+    <>
+      {hasNoSamples && (
+        <Notice
+          tone="accent"
+          title={t("wearables.noSamples.title")}
+          message={t("wearables.noSamples.message")}
+        />
+      )}
+      <MetricGroups renderRow={renderRow} />
+    </>
+  );
 }

@@ -1,9 +1,8 @@
-import { useState } from "react";
-
 import { importHealthData } from "@/lib/data/health/importHealthData";
 import { linkWearable, unlinkWearable } from "@/lib/data/health/wearableLinkThunks";
 import { useAppDispatch } from "@/lib/features/shell/storeHooks";
 import { useAction, type Action } from "@/lib/features/shell/useAction";
+import { useConfirmation } from "@/lib/features/shell/useConfirmation";
 import { useSaveFeedback } from "@/lib/features/shell/useSaveFeedback";
 import { useServices } from "@/lib/features/shell/useServices";
 import { useTranslate } from "@/lib/i18n/useTranslate";
@@ -13,8 +12,6 @@ export type WearableActions = {
   read: Action<[]>;
   unlink: Action<[]>;
   openSettings: () => void;
-  /** True when the last permission request granted no metric. */
-  wasAccessDenied: boolean;
 };
 
 export function useWearableActions(): WearableActions {
@@ -22,16 +19,25 @@ export function useWearableActions(): WearableActions {
   const dispatch = useAppDispatch();
   const { healthData, dialogs } = useServices();
   const showSaveFeedback = useSaveFeedback();
-  const [wasAccessDenied, setWasAccessDenied] = useState(false);
+  const requestConfirmation = useConfirmation();
 
   const read = useAction(() => dispatch(importHealthData()));
+
+  /** Android stops showing its permission screen after two refusals. */
+  async function offerSettings(): Promise<void> {
+    const choice = await dialogs.chooseAction({
+      title: t("wearables.accessDenied.title"),
+      message: t("wearables.accessDenied.message"),
+      cancelLabel: t("common.close"),
+      actions: [{ id: "open", label: t("wearables.accessDenied.openSettings") }],
+    });
+    if (choice === "open") healthData.openSettings();
+  }
 
   const link = useAction(
     async () => {
       const access = await healthData.requestAccess();
-      const isDenied = access.grantedMetrics.length === 0;
-      setWasAccessDenied(isDenied);
-      if (isDenied) return;
+      if (access.grantedMetrics.length === 0) return offerSettings();
       await dispatch(linkWearable(access));
       showSaveFeedback();
       read.run();
@@ -50,9 +56,18 @@ export function useWearableActions(): WearableActions {
       ],
     });
     if (choice === null) return;
-    await dispatch(unlinkWearable({ deletesSamples: choice === "delete" }));
+    const deletesSamples = choice === "delete";
+    if (deletesSamples) {
+      const isConfirmed = await requestConfirmation({
+        title: t("wearables.unlink.deleteTitle"),
+        message: t("wearables.unlink.deleteMessage"),
+        confirmLabel: t("common.delete"),
+      });
+      if (!isConfirmed) return;
+    }
+    await dispatch(unlinkWearable({ deletesSamples }));
     showSaveFeedback({ text: t(`wearables.unlink.done.${choice}`) });
   });
 
-  return { link, read, unlink, openSettings: () => healthData.openSettings(), wasAccessDenied };
+  return { link, read, unlink, openSettings: () => healthData.openSettings() };
 }

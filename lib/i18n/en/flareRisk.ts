@@ -18,8 +18,6 @@ export const flareRisk = {
     elevated: "If you feel unwell, or this lasts more than a few days, contact your care team.",
     elevated_caregiver:
       "If they feel unwell, or this lasts more than a few days, contact their care team.",
-    warningSign:
-      "Seek emergency care for severe or worsening pain, heavy bleeding, fever, a fast pulse, or vomiting with no stool or gas.",
   },
   bands: {
     remission: "remission range",
@@ -60,9 +58,8 @@ export const flareRisk = {
   },
   progress: "Progress toward enough watch data",
   symptoms: {
-    title: "Symptoms",
+    title: "Symptoms, self-reported",
     score: "{{scoreType}} {{score}}",
-    source: "{{date}} · self-reported",
     checkIn: "Check in",
     checkInHint: "There is none from the last 7 days",
   },
@@ -71,7 +68,7 @@ export const flareRisk = {
     title_caregiver: "Last 7 days against their usual",
     typical: "Typical",
     usualRange: "Usual: {{range}}",
-    baselineProgress: "{{count}} of {{required}} baseline days",
+    baselineProgress: "{{count}} of {{required}} earlier days",
     recentProgress: "Measured on {{count}} of the last 7 days, and {{required}} are needed",
     noData: "No data in the last 5 weeks",
     remaining_one: "{{count}} more day",

@@ -46,9 +46,17 @@ export const wearables = {
   },
   link: "Link Health Connect",
   linkFailed: "The link could not be made, and nothing was changed. Try again.",
-  accessDenied:
-    "No reading was allowed, so nothing is linked. If Android no longer asks, allow Ebbline in Health Connect, then link again.",
-  openSettings: "Open Health Connect",
+  accessDenied: {
+    title: "No reading was allowed",
+    message:
+      "If Android didn’t ask, allow Ebbline in Health Connect, then come back and try again.",
+    openSettings: "Open Health Connect",
+  },
+  noSamples: {
+    title: "No readings have arrived",
+    message:
+      "Open the watch’s own app and turn on sharing with Health Connect. It is often off at first.",
+  },
   install: "Get Health Connect",
   installFailed: "Google Play could not be opened. Search for Health Connect there.",
   unavailable: {
@@ -69,14 +77,14 @@ export const wearables = {
   },
   revoked: {
     title: "Access was turned off",
-    message:
-      "Earlier watch data is still saved. Allow Ebbline again in Health Connect to bring it back and continue.",
+    message: "Earlier watch data is still saved. Allow access again to bring it back and continue.",
+    allow: "Allow access again",
   },
   status: {
     title: "Linked · {{count}} of {{total}} allowed",
     lastRead: "Last read: {{date}}, {{time}}",
     neverRead: "Not read yet",
-    schedule: "Ebbline reads when you open it, and about every 6 hours.",
+    schedule: "Read on opening, and about every 6 hours.",
     foregroundOnly: "Background access is off, so Ebbline reads only when you open it.",
     readError:
       "Health Connect didn’t return everything last time. Nothing was lost, and the next read catches up.",
@@ -94,9 +102,12 @@ export const wearables = {
     action: "Unlink",
     title: "Unlink Health Connect?",
     message:
-      "Ebbline stops reading, and watch data leaves the charts, flare risk and new reports. Keep it on this phone to get it back when you link again, or delete it for good.",
-    keep: "Unlink and keep",
-    delete: "Unlink and delete",
+      "Ebbline stops reading, and watch data leaves the charts, flare risk and new reports. If you keep it, it comes back when you link again.",
+    keep: "Keep data",
+    delete: "Delete data",
+    deleteTitle: "Delete all watch data?",
+    deleteMessage:
+      "Every reading is removed from Ebbline, and this can’t be undone. Health Connect, earlier reports and backups keep their own copies.",
     done: { keep: "Unlinked. Watch data is kept.", delete: "Unlinked. Watch data is deleted." },
   },
 } as const;

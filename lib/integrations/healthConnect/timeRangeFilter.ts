@@ -3,7 +3,7 @@ import type { ReadRecordsOptions } from "react-native-health-connect";
 import { addDays, type DateRange, type LocalDate } from "@/lib/time/localDate";
 import { toEpochMs, toInstant } from "@/lib/time/zonedTime";
 
-/** From the first local midnight of `range` to the last, as instants: the library parses no other form. */
+/** The local midnights around `range` as instants, which is the only form that the library parses. */
 export function buildTimeRangeFilter(
   range: DateRange,
   timeZone: string,

@@ -12,6 +12,7 @@ export const wearableScenes: Scene[] = [
       await app.pressButton("Link Health Connect");
       await app.pressButton("Don’t allow");
       await capture("refused");
+      await app.pressButton("Close");
       await app.pressButton("Link Health Connect");
       await app.pressButton("All but HRV");
       await app.findRole("button", "Read now").waitFor();
@@ -23,11 +24,23 @@ export const wearableScenes: Scene[] = [
       await capture("revoked");
       await app.pressButton("Unlink");
       await capture("unlink");
-      await app.pressButton("Unlink and keep");
+      await app.pressButton("Keep data");
       await app.pressDevControl("radio", "Health Connect: notInstalled");
       await capture("not-installed");
       await app.pressDevControl("radio", "Health Connect: unsupported");
       await capture("unsupported");
+    },
+  },
+  {
+    name: "wearable-no-data",
+    sample: "Empty",
+    async run(app, capture) {
+      await app.pressDevControl("radio", "Days of watch history: 0");
+      await app.openSetting("Watch data");
+      await app.pressButton("Link Health Connect");
+      await app.pressButton("Allow all");
+      await app.findRole("button", "Read now").waitFor();
+      await capture("linked");
     },
   },
   {
