@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from "react";
+import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 
 import type { CameraViewProps, MediaPicker, PickedFile, StagedFile } from "@/lib/ports/MediaPicker";
 
@@ -79,7 +79,8 @@ export class FakeMediaPicker implements MediaPicker {
 function createFakeCameraView(picker: FakeMediaPicker): MediaPicker["CameraView"] {
   return function FakeCameraView({ ref, onReady, onError }: CameraViewProps) {
     useImperativeHandle(ref, () => ({ takePhoto: () => picker.takePhoto() }));
-    useEffect(() => (picker.isCameraWorking ? onReady() : onError()), [onReady, onError]);
+    const reportStart = useEffectEvent(() => (picker.isCameraWorking ? onReady() : onError()));
+    useEffect(() => reportStart(), []);
     return null;
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from "react";
 import { Image, StyleSheet } from "react-native";
 
 import type { CameraViewProps } from "@/lib/ports/MediaPicker";
@@ -41,9 +41,9 @@ export function PreviewCameraView({ ref, onReady, onError }: CameraViewProps): R
   useImperativeHandle(ref, () => ({
     takePhoto: async () => ({ uri, name: "photo.jpg", mimeType: "image/jpeg", byteCount: null }),
   }));
-  useEffect(
-    () => (cameraState.getValue() === "broken" ? onError() : onReady()),
-    [onReady, onError],
+  const reportStart = useEffectEvent(() =>
+    cameraState.getValue() === "broken" ? onError() : onReady(),
   );
+  useEffect(() => reportStart(), []);
   return <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />;
 }

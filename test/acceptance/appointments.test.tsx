@@ -83,7 +83,9 @@ test.each([
 });
 
 test("an appointment whose reminder is blocked says so", async () => {
-  const { services } = await openRecords({ appointments: [buildAppointment({ hasReminder: true })] });
+  const { services } = await openRecords({
+    appointments: [buildAppointment({ hasReminder: true })],
+  });
   services.notifications.permission = "blocked";
   await pressButton(/Gastroenterologist in 9 days/);
 

@@ -11,7 +11,14 @@ const ENDED_TRIAL = { trial: { trialStart: "2026-01-01T00:00:00.000Z" } };
 
 function buildCountedReport(createdAt: string): Report {
   const date = createdAt.slice(0, 10);
-  return { id: date, createdAt, rangeStart: date, rangeEnd: date, filePath: null, countedFree: true };
+  return {
+    id: date,
+    createdAt,
+    rangeStart: date,
+    rangeEnd: date,
+    filePath: null,
+    countedFree: true,
+  };
 }
 
 async function openPaywall(seed: StorageSeed, outcome: BillingOutcome = "succeed") {

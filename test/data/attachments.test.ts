@@ -25,7 +25,9 @@ async function startWithStoredReport() {
       store.dispatch(saveLabReport({ ...STORED_REPORT, attachments }, STORED_REPORT.id)),
     stageFiles(...files: PickedFile[]) {
       for (const { uri } of files) services.mediaPicker.temporaryUris.add(uri);
-      return store.dispatch(stageAttachments(files, { acceptedKinds: ["image", "pdf"], maxCount: 2 }));
+      return store.dispatch(
+        stageAttachments(files, { acceptedKinds: ["image", "pdf"], maxCount: 2 }),
+      );
     },
   };
 }
@@ -136,6 +138,8 @@ describe("staging", () => {
     const app = await startWithStoredReport();
     const files = ["a.jpg", "b.jpg", "c.jpg"].map((name) => buildPickedFile({ name }));
 
-    expect((await app.stageFiles(...files)).refusals).toEqual([{ name: "c.jpg", reason: "tooMany" }]);
+    expect((await app.stageFiles(...files)).refusals).toEqual([
+      { name: "c.jpg", reason: "tooMany" },
+    ]);
   });
 });

@@ -1,5 +1,9 @@
 import type { PremiumGrant } from "@/lib/contracts/entitlement";
-import { purchasePlan, refreshPremiumGrant, restorePurchase } from "@/lib/data/billing/billingThunks";
+import {
+  purchasePlan,
+  refreshPremiumGrant,
+  restorePurchase,
+} from "@/lib/data/billing/billingThunks";
 import type { AppStore } from "@/lib/data/store";
 
 import { createSeededServices, startStore } from "../startStore";

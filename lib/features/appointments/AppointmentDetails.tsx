@@ -14,6 +14,8 @@ import { Text } from "@/lib/ui/Text";
 
 import { AttachmentGrid } from "../attachments/AttachmentGrid";
 import { CardHeading } from "../records/CardHeading";
+import { AccessNotice } from "../reminders/AccessNotice";
+import { useNotificationAccess } from "../reminders/useNotificationAccess";
 import { useNow, useTimeZone, useToday } from "../shell/storeHooks";
 import { useTimeFormatter } from "../shell/useTimeFormatter";
 import { describeCountdown } from "./describeAppointment";
@@ -26,6 +28,8 @@ export function AppointmentDetails({ appointment, onEdit }: Props): ReactElement
   const formatTime = useTimeFormatter();
   const { clinicianRole, date, time, hasReminder, questions, notes, photoPaths } = appointment;
   const canRemind = isReminderTimeAhead(date, useNow(), useTimeZone());
+  const expectsReminder = hasReminder && canRemind;
+  const accessState = useNotificationAccess("appointments");
   const isUpcoming = date >= today;
 
   return (
@@ -39,7 +43,7 @@ export function AppointmentDetails({ appointment, onEdit }: Props): ReactElement
             {`${formatWeekday(date)}, ${formatFullDate(date)} · ${formatTime(time)}`}
           </Text>
         </Column>
-        {hasReminder && canRemind && (
+        {expectsReminder && accessState.access === "granted" && (
           <Row gap={8}>
             <Icon name="notifications" size={16} color="accent" />
             <Text variant="caption" color="secondary" style={{ flex: 1 }}>
@@ -50,6 +54,7 @@ export function AppointmentDetails({ appointment, onEdit }: Props): ReactElement
           </Row>
         )}
       </Card>
+      {expectsReminder && <AccessNotice {...accessState} />}
       {(isUpcoming || questions.length > 0) && (
         <Card>
           <CardHeading title={t("records.appointments.questions")} />

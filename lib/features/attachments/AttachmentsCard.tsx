@@ -1,11 +1,9 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { MIME_TYPES } from "@/lib/domain/attachments/attachmentRules";
 import { useTranslate } from "@/lib/i18n/useTranslate";
-import { Button } from "@/lib/ui/Button";
 import { Card } from "@/lib/ui/Card";
 import { Row } from "@/lib/ui/Layout";
-import { Notice } from "@/lib/ui/Notice";
 import { Text } from "@/lib/ui/Text";
 
 import { CardHeading } from "../records/CardHeading";
@@ -21,27 +19,34 @@ type Props = { title: string; hint: string; editor: AttachmentEditor };
 
 export function AttachmentsCard({ title, hint, editor }: Props): ReactElement {
   const t = useTranslate();
-  const { mediaPicker, links } = useServices();
+  const { mediaPicker, links, dialogs } = useServices();
   const { acceptedKinds, attachments, importFiles, removeAttachment } = editor;
-  const [camera, setCamera] = useState<"closed" | "open" | "denied" | "unavailable">("closed");
-  const handleCameraError = useCallback(() => setCamera("unavailable"), []);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  const pickImages = (): void => importFiles.run(() => mediaPicker.pickImages());
+  const pickDocuments = (): void =>
+    importFiles.run(() =>
+      mediaPicker.pickDocuments(acceptedKinds.flatMap((kind) => MIME_TYPES[kind])),
+    );
 
   const failure = { describeError: () => t("records.attachments.openFailed") };
-  const openSettings = useAction(() => links.openAppSettings(), failure);
-  const openCamera = useAction(async () => {
-    setCamera((await mediaPicker.requestCameraPermission()) ? "open" : "denied");
+  const offerFilePicker = useAction(async (reason: "denied" | "unavailable") => {
+    setIsCameraOpen(false);
+    const fileAction = { id: "file", label: t("records.camera.chooseFile") } as const;
+    const settingsAction = { id: "settings", label: t("records.camera.openSettings") } as const;
+    const actionId = await dialogs.chooseAction<"file" | "settings">({
+      title: t(`records.camera.${reason}`),
+      message: t("records.camera.fallback"),
+      cancelLabel: t("common.cancel"),
+      actions: reason === "denied" ? [settingsAction, fileAction] : [fileAction],
+    });
+    if (actionId === "file") pickDocuments();
+    if (actionId === "settings") await links.openAppSettings();
   }, failure);
-
-  function pickImages(): void {
-    setCamera("closed");
-    importFiles.run(() => mediaPicker.pickImages());
-  }
-
-  function pickDocuments(): void {
-    setCamera("closed");
-    const mimeTypes = acceptedKinds.flatMap((kind) => MIME_TYPES[kind]);
-    importFiles.run(() => mediaPicker.pickDocuments(mimeTypes));
-  }
+  const openCamera = useAction(async () => {
+    if (await mediaPicker.requestCameraPermission()) setIsCameraOpen(true);
+    else offerFilePicker.run("denied");
+  }, failure);
 
   const sources = [
     { name: "camera", icon: "camera", onPress: openCamera.run },
@@ -55,6 +60,7 @@ export function AttachmentsCard({ title, hint, editor }: Props): ReactElement {
       {attachments.length > 0 && (
         <AttachmentGrid attachments={attachments} onRemove={removeAttachment} />
       )}
+      {!isCameraOpen && <ImportProblemNotice editor={editor} />}
       <Row isWrapping gap={8} align="stretch">
         {sources.map(({ name, ...source }) => (
           <SourceButton
@@ -70,31 +76,11 @@ export function AttachmentsCard({ title, hint, editor }: Props): ReactElement {
           {t("records.attachments.importing")}
         </Text>
       )}
-      {camera !== "open" && <ImportProblemNotice editor={editor} />}
-      {(camera === "denied" || camera === "unavailable") && (
-        <Notice tone="caution" icon="camera" message={t(`records.camera.${camera}`)}>
-          <Row isWrapping gap={8}>
-            <Button
-              isFlexible
-              variant="secondary"
-              label={t("records.camera.chooseFile")}
-              onPress={pickDocuments}
-            />
-            {camera === "denied" && (
-              <Button
-                variant="text"
-                label={t("records.camera.openSettings")}
-                onPress={openSettings.run}
-              />
-            )}
-          </Row>
-        </Notice>
-      )}
-      {camera === "open" && (
+      {isCameraOpen && (
         <CameraModal
           editor={editor}
-          onClose={() => setCamera("closed")}
-          onError={handleCameraError}
+          onClose={() => setIsCameraOpen(false)}
+          onError={() => offerFilePicker.run("unavailable")}
         />
       )}
     </Card>

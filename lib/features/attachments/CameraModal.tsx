@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useTranslate } from "@/lib/i18n/useTranslate";
@@ -26,7 +26,6 @@ export function CameraModal({ editor, onClose, onError }: Props): ReactElement {
   const [initialCount] = useState(attachments.length);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const handleReady = useCallback(() => setIsReady(true), []);
   const count = attachments.length - initialCount;
   const isBusy = !isReady || importFiles.isPending;
 
@@ -71,7 +70,12 @@ export function CameraModal({ editor, onClose, onError }: Props): ReactElement {
       onClose={onClose}
       controls={controls}
     >
-      <CameraView ref={cameraRef} isTorchOn={isTorchOn} onReady={handleReady} onError={onError} />
+      <CameraView
+        ref={cameraRef}
+        isTorchOn={isTorchOn}
+        onReady={() => setIsReady(true)}
+        onError={onError}
+      />
     </MediaModal>
   );
 }

@@ -29,7 +29,7 @@ export function ImportProblemNotice({ editor }: { editor: AttachmentEditor }): R
     <Notice
       tone="critical"
       title={t("records.attachments.refused", { count: refusals.length })}
-      message={lines.join("\n")}
+      message={lines.join("\n\n")}
     />
   );
 }

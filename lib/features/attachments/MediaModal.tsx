@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -24,6 +25,7 @@ export function MediaModal({ title, onClose, controls, children }: Props): React
       navigationBarTranslucent
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <ThemeContext value="dark">
         <GestureHandlerRootView
           style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}

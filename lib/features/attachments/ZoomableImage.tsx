@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from "react";
+import { useImperativeHandle, useState, type ReactElement, type Ref } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -23,15 +23,6 @@ export function ZoomableImage({ ref, uri, label, onSwipe }: Props): ReactElement
   const [imageSize, setImageSize] = useState<Size>();
   const image = imageSize ?? viewport;
   const zoom = useSharedValue(FITTED_ZOOM);
-
-  useEffect(() => {
-    // Without its size the image still zooms, and pans as far as the viewport's shape allows.
-    Image.getSize(
-      uri,
-      (width, height) => setImageSize({ width, height }),
-      () => undefined,
-    );
-  }, [uri]);
 
   useImperativeHandle(ref, () => ({
     zoomBy(factor) {
@@ -81,6 +72,7 @@ export function ZoomableImage({ ref, uri, label, onSwipe }: Props): ReactElement
             role="img"
             aria-label={label}
             source={{ uri }}
+            onLoad={({ nativeEvent }) => setImageSize(nativeEvent.source)}
             resizeMode="contain"
             // Android otherwise decodes a local file at the size of the view, and zoom would blur it.
             resizeMethod="none"

@@ -14,9 +14,10 @@ function clampValue(value: number, min: number, max: number): number {
 /** Moves the image by `delta`, but no further than to where its edge meets the viewport's. */
 export function panZoom(zoom: Zoom, delta: Point, viewport: Size, image: Size): Zoom {
   "worklet";
-  const fitScale = Math.min(viewport.width / image.width, viewport.height / image.height);
-  const maxX = Math.max(image.width * fitScale * zoom.scale - viewport.width, 0) / 2;
-  const maxY = Math.max(image.height * fitScale * zoom.scale - viewport.height, 0) / 2;
+  const fittedWidth = Math.min(viewport.width, (viewport.height * image.width) / image.height);
+  const fittedHeight = Math.min(viewport.height, (viewport.width * image.height) / image.width);
+  const maxX = Math.max(fittedWidth * zoom.scale - viewport.width, 0) / 2;
+  const maxY = Math.max(fittedHeight * zoom.scale - viewport.height, 0) / 2;
   return {
     scale: zoom.scale,
     x: clampValue(zoom.x + delta.x, -maxX, maxX),

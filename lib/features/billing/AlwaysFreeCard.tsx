@@ -2,10 +2,8 @@ import type { ReactElement } from "react";
 
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Card } from "@/lib/ui/Card";
-import { Icon } from "@/lib/ui/Icon";
-import { Column, Row } from "@/lib/ui/Layout";
+import { IconLine } from "@/lib/ui/IconLine";
 import { SectionHeader } from "@/lib/ui/SectionHeader";
-import { Text } from "@/lib/ui/Text";
 
 const FREE_FEATURES = ["tracking", "records", "pastReports", "data"] as const;
 
@@ -16,12 +14,12 @@ export function AlwaysFreeCard(): ReactElement {
       <SectionHeader title={t("billing.alwaysFree.title")} />
       <Card>
         {FREE_FEATURES.map((feature) => (
-          <Row key={feature} gap={10} align="flex-start">
-            <Icon name="checkmark" color="positive" />
-            <Column isFlexible>
-              <Text>{t(`billing.alwaysFree.${feature}`)}</Text>
-            </Column>
-          </Row>
+          <IconLine
+            key={feature}
+            icon="checkmark"
+            iconColor="positive"
+            text={t(`billing.alwaysFree.${feature}`)}
+          />
         ))}
       </Card>
     </>

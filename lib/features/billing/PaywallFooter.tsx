@@ -8,15 +8,18 @@ import type { Paywall } from "./usePaywall";
 
 export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
   const t = useTranslate();
-  const { offers, selectedPlan, sendRequest, pendingRequest, notice } = paywall;
+  const { offers, selectedPlan, sendRequest, pendingRequest, hasPurchaseFailed, notice } = paywall;
   const price = offers.data?.find(({ plan }) => plan === selectedPlan)?.price;
   return (
     <>
       {notice && <Notice tone={notice.tone} message={notice.message} />}
-      {notice?.retry && <Button label={t("common.retry")} onPress={notice.retry} />}
-      {!notice?.retry && price ? (
+      {price ? (
         <Button
-          label={t(`billing.plans.${selectedPlan}.action`, { price })}
+          label={
+            hasPurchaseFailed
+              ? t("common.retry")
+              : t(`billing.plans.${selectedPlan}.action`, { price })
+          }
           isPending={pendingRequest === selectedPlan}
           onPress={() => sendRequest(selectedPlan)}
         />

@@ -20,7 +20,7 @@ export function PlanStatusCard({ model }: { model: PlanStatusModel }): ReactElem
         </Text>
         <Text color="secondary">{model.detail}</Text>
       </Column>
-      {model.remainingFraction !== null && (
+      {model.remainingFraction > 0 && (
         <ProgressBar fraction={model.remainingFraction} label={model.headline} />
       )}
     </Card>

@@ -10,8 +10,8 @@ export type PlanStatusModel = {
   tone: Tone;
   headline: string;
   detail: string;
-  /** The share of the trial or of the free reports that is left. */
-  remainingFraction: number | null;
+  /** The share of the trial or of the free reports that is left. At 0, no bar is drawn. */
+  remainingFraction: number;
 };
 
 export function buildPlanStatusModel(
@@ -53,7 +53,7 @@ export function buildPlanStatusModel(
               date: formatInstantDate(entitlement.expiresAt, timeZone),
             })
           : t("billing.lifetimeDetail"),
-        remainingFraction: null,
+        remainingFraction: 0,
       };
   }
 }

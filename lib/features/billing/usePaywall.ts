@@ -27,8 +27,9 @@ export type Paywall = {
   selectPlan: (plan: Plan) => void;
   sendRequest: (request: BillingRequest) => void;
   pendingRequest: BillingRequest | null;
-  /** Why the last request granted nothing. `retry` is set when repeating the request can help. */
-  notice: { tone: Tone; message: string; retry?: () => void } | null;
+  hasPurchaseFailed: boolean;
+  /** Why the last request granted nothing. */
+  notice: { tone: Tone; message: string } | null;
 };
 
 export function usePaywall(onGranted: () => void): Paywall {
@@ -60,11 +61,8 @@ export function usePaywall(onGranted: () => void): Paywall {
   function buildNotice(): Paywall["notice"] {
     if (action.errorMessage) return { tone: "critical", message: action.errorMessage };
     switch (attempt?.status) {
-      case "unreachable": {
-        const request = attempt.request === "restore" ? "restore" : selectedPlan;
-        const retry = (): void => action.run(request);
-        return { tone: "critical", message: t("billing.results.unreachable"), retry };
-      }
+      case "unreachable":
+        return { tone: "critical", message: t("billing.results.unreachable") };
       case "pending":
       case "notFound":
       case "unavailable":
@@ -80,6 +78,7 @@ export function usePaywall(onGranted: () => void): Paywall {
     selectPlan,
     sendRequest: action.run,
     pendingRequest: action.isPending && attempt ? attempt.request : null,
+    hasPurchaseFailed: attempt?.status === "unreachable" && attempt.request === selectedPlan,
     notice: buildNotice(),
   };
 }

@@ -11,7 +11,7 @@ import { FormTextField } from "../shell/FormTextField";
 import { useDocument, useToday } from "../shell/storeHooks";
 import type { LabReportForm } from "./useLabReportForm";
 
-const COMMON_TITLES = ["blood", "stool", "colonoscopy", "imaging"] as const;
+const COMMON_TITLES = ["blood", "stool", "colonoscopy"] as const;
 const MAX_SUGGESTED_TAG_COUNT = 6;
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 

@@ -16,20 +16,20 @@ export function LabTrend(props: { series: LabSeries; plotHeight: number }): Reac
   const model = buildLabTrendModel(props.series, useToday(), t);
   return (
     <Column gap={6}>
-      <Row isWrapping gap={8} justify="space-between">
-        <Column gap={2}>
-          <Text variant="caption" color="secondary">
-            {model.caption}
-          </Text>
+      <Column gap={2}>
+        <Text variant="caption" color="secondary">
+          {model.caption}
+        </Text>
+        <Row isWrapping gap={8} justify="space-between">
           <Row gap={4} align="baseline">
             <Text variant="metric">{model.valueText}</Text>
             <Text variant="caption" color="secondary">
               {model.unit}
             </Text>
           </Row>
-        </Column>
-        {model.change && <Pill {...model.change} />}
-      </Row>
+          {model.change && <Pill {...model.change} />}
+        </Row>
+      </Column>
       {model.chart && (
         <LineChart key={props.series.test} {...model.chart} plotHeight={props.plotHeight} />
       )}

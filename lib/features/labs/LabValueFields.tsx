@@ -9,6 +9,7 @@ import { splitComparator, type Comparator } from "@/lib/domain/labs/parseLabValu
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Card } from "@/lib/ui/Card";
 import { Chip } from "@/lib/ui/Chip";
+import { ChipGroup } from "@/lib/ui/ChipGroup";
 import { Row } from "@/lib/ui/Layout";
 import { SegmentedControl, type SegmentOption } from "@/lib/ui/SegmentedControl";
 
@@ -100,7 +101,7 @@ export function LabValueFields({ form }: { form: LabReportForm }): ReactElement 
           onRemove={() => remove(index)}
         />
       ))}
-      <Row isWrapping gap={0} style={styles.chips}>
+      <ChipGroup>
         {remainingTests.map((test) => (
           <Chip
             key={test}
@@ -110,7 +111,7 @@ export function LabValueFields({ form }: { form: LabReportForm }): ReactElement 
             onPress={() => addValue(test)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Card>
   );
 }
@@ -118,5 +119,4 @@ export function LabValueFields({ form }: { form: LabReportForm }): ReactElement 
 const styles = StyleSheet.create({
   value: { gap: 8, paddingBottom: 8 },
   units: { flexGrow: 1 },
-  chips: { columnGap: 8, marginVertical: -4 },
 });

@@ -10,7 +10,7 @@ import {
   formatShortMonth,
 } from "@/lib/i18n/format";
 import type { Translate } from "@/lib/i18n/translate";
-import { toEpochDay, type LocalDate } from "@/lib/time/localDate";
+import { addDays, toEpochDay, type LocalDate } from "@/lib/time/localDate";
 import type { AxisLabel } from "@/lib/ui/charts/ChartAxes";
 import type { LineChartLabels } from "@/lib/ui/charts/LineChart";
 import type { LinePoint } from "@/lib/ui/charts/lineGeometry";
@@ -40,12 +40,19 @@ function getChangeTone(test: LabTest, change: LabChange): Tone {
   return change === "up" ? "caution" : "neutral";
 }
 
+/** Labels both ends of the time axis, and its middle when there are days enough between them. */
 function buildXLabels(first: LabResult, latest: LabResult): AxisLabel[] {
-  const isShortSpan = toEpochDay(latest.date) - toEpochDay(first.date) <= MAX_DAY_LABEL_SPAN_DAYS;
-  return [...new Set([first.date, latest.date])].map((date) => ({
-    x: toEpochDay(date),
-    text: isShortSpan ? formatMonthDay(date) : `${formatShortMonth(date)} ${date.slice(0, 4)}`,
-  }));
+  const start = toEpochDay(first.date);
+  const spanDays = toEpochDay(latest.date) - start;
+  const offsets = spanDays < 7 ? [0, spanDays] : [0, Math.round(spanDays / 2), spanDays];
+  return [...new Set(offsets)].map((offset) => {
+    const date = addDays(first.date, offset);
+    const monthText = `${formatShortMonth(date)} ${date.slice(0, 4)}`;
+    return {
+      x: start + offset,
+      text: spanDays <= MAX_DAY_LABEL_SPAN_DAYS ? formatMonthDay(date) : monthText,
+    };
+  });
 }
 
 function buildChart({ test, results, latest }: LabSeries, t: Translate): LabTrendModel["chart"] {

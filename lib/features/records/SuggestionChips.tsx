@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { Chip } from "@/lib/ui/Chip";
-import { Row } from "@/lib/ui/Layout";
+import { ChipGroup } from "@/lib/ui/ChipGroup";
 
 type Props = { suggestions: readonly string[]; onSelect: (suggestion: string) => void };
 
@@ -10,12 +9,10 @@ type Props = { suggestions: readonly string[]; onSelect: (suggestion: string) =>
 export function SuggestionChips({ suggestions, onSelect }: Props): ReactElement | null {
   if (suggestions.length === 0) return null;
   return (
-    <Row isWrapping gap={0} style={styles.chips}>
+    <ChipGroup>
       {suggestions.map((suggestion) => (
         <Chip key={suggestion} label={suggestion} onPress={() => onSelect(suggestion)} />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: 8, marginTop: -8, marginBottom: -4 } });

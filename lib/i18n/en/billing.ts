@@ -11,8 +11,7 @@ export const billing = {
   statusNames: { trial: "Free trial", free: "Free plan", premium: "Premium" },
   trialDaysLeft_one: "{{count}} day left in your trial",
   trialDaysLeft_other: "{{count}} days left in your trial",
-  trialDetail:
-    "Reports are unlimited for now. Afterward you get {{freeCount}} free reports a year, and nothing is charged.",
+  trialDetail: "Nothing is charged when it ends. You then get {{freeCount}} free reports a year.",
   noReportsLeft: "You’ve used your free reports",
   freeDetail: "You get {{freeCount}} free reports in any 365 days.",
   refillDetail: "Your next free report arrives on {{date}}.",
@@ -45,15 +44,16 @@ export const billing = {
     pending: "Your payment is still being processed. Premium starts as soon as it goes through.",
     notFound: "This Google account has no active Ebbline purchase.",
     unavailable: "This version of Ebbline can’t make or restore purchases.",
-    unreachable: "The store can’t be reached, so your plan has not changed.",
+    unreachable:
+      "The store can’t be reached, so your plan has not changed. Check your connection, then try again.",
     notCached:
       "The store confirmed your purchase, but this phone could not save it. Free up some space, then choose Restore a purchase.",
   },
   alwaysFree: {
     title: "Free on every plan",
-    tracking: "Check-ins, medicines, reminders and trends",
-    records: "Labs, appointments and the restroom card",
-    pastReports: "Opening and sharing reports you already made",
-    data: "Backing up, exporting and deleting your data",
+    tracking: "Check-ins, medicines and trends",
+    records: "Labs, visits and restroom card",
+    pastReports: "Sharing your past reports",
+    data: "Backup, export and deletion",
   },
 } as const;

@@ -38,6 +38,9 @@ export const recordScenes: Scene[] = [
       await capture("appointment");
       await app.pressButton("Edit");
       await capture("appointment-editor");
+      await app.pressButton("Back");
+      await app.pressButton("Create a report");
+      await app.waitForText(/last visit/i);
     },
   },
   {
@@ -53,7 +56,6 @@ export const recordScenes: Scene[] = [
       await capture("appointment-invalid");
       await app.pressDevControl("radio", "Camera: denied");
       await app.pressButton("Camera");
-      await app.findRole("button", "Choose a file").scrollIntoViewIfNeeded();
       await capture("camera-denied");
     },
   },
@@ -93,6 +95,12 @@ export const recordScenes: Scene[] = [
       await capture("viewer");
       await app.findRole("img", "Photo 1 of 2").dblclick({ position: { x: 120, y: 240 } });
       await capture("zoomed");
+      await app.pressButton("Next photo");
+      await app.page.mouse.move(60, 420);
+      await app.page.mouse.down();
+      await app.page.mouse.move(320, 420, { steps: 8 });
+      await app.page.mouse.up();
+      await app.waitForText("Photo 1 of 2");
     },
   },
   {

@@ -47,6 +47,8 @@ describe("premium", () => {
   test("never expires on the lifetime plan", () => {
     const now = START + 50 * 365 * DAY_MS;
 
-    expect(getEntitlement({ trial, premiumGrant: { plan: "lifetime" }, now }).status).toBe("premium");
+    expect(getEntitlement({ trial, premiumGrant: { plan: "lifetime" }, now }).status).toBe(
+      "premium",
+    );
   });
 });

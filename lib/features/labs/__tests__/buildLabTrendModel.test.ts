@@ -9,7 +9,11 @@ function buildModel(valuesByDate: Record<string, LabValue>) {
   const labReports = Object.entries(valuesByDate).map(([date, labValue]) =>
     buildLabReport({ date, values: [labValue] }),
   );
-  return buildLabTrendModel(listLabSeries(labReports)[0]!, "2027-01-10", createTranslate("patient"));
+  return buildLabTrendModel(
+    listLabSeries(labReports)[0]!,
+    "2027-01-10",
+    createTranslate("patient"),
+  );
 }
 
 test("the latest result is the one with the latest date, not the one added last", () => {
@@ -39,7 +43,10 @@ test("a touched point keeps its comparator", () => {
     "2026-12-18": { test: "crp", value: 14 },
   });
 
-  expect(model.chart?.labels.describePoint(0)).toEqual({ title: "<5 mg/L", detail: "Sep 18, 2026" });
+  expect(model.chart?.labels.describePoint(0)).toEqual({
+    title: "<5 mg/L",
+    detail: "Sep 18, 2026",
+  });
 });
 
 test("a single result has no chart and no change", () => {

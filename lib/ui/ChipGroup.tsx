@@ -1,0 +1,11 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+/** Wraps chips. Each chip's 48 dp target already brings the space between two lines. */
+export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.group}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, marginVertical: -5 },
+});
