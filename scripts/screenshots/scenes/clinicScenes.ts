@@ -1,3 +1,91 @@
+import { DEMO_CODES } from "@/dev/firebase/demoClinic";
+import { seedDevEmulators } from "@/dev/firebase/seedDevEmulators";
+import firebaseConfig from "@/firebase.json";
+
+import type { PreviewDriver } from "../../preview/PreviewDriver";
 import type { Scene } from "../Scene";
 
-export const clinicScenes: Scene[] = [];
+const SAMPLE = "Crohn’s on a biologic";
+
+function areEmulatorsRunning(): Promise<boolean> {
+  const { host, port } = firebaseConfig.emulators.firestore;
+  return fetch(`http://${host}:${port}`).then(
+    () => true,
+    () => false,
+  );
+}
+
+async function submitCode(app: PreviewDriver, code: string): Promise<void> {
+  await app.enterText("Code from the clinic", code);
+  await app.pressButton("Link clinic");
+}
+
+async function chooseLanguage(app: PreviewDriver, name: RegExp): Promise<void> {
+  await app.pressButton(/^Card language/);
+  await app.pressRole("radio", name);
+}
+
+export const clinicScenes: Scene[] = [
+  {
+    name: "restroom-card",
+    sample: SAMPLE,
+    async run(app, capture) {
+      await app.pressButton(/^Restroom/);
+      await capture("english");
+      await app.pressButton(/^Card language/);
+      await capture("languages");
+      await app.pressRole("radio", /Español/);
+      await capture("spanish");
+      await chooseLanguage(app, /العربية/);
+      await app.pressDevControl("switch", "Offline");
+      await capture("arabic-offline");
+    },
+  },
+  {
+    name: "clinic-setup",
+    sample: SAMPLE,
+    async run(app, capture) {
+      await app.openSetting("Clinic sync");
+      await capture("consent");
+      await app.pressButton("Agree and enter code");
+      await submitCode(app, "river");
+      await capture("malformed");
+      await app.pressDevControl("switch", "Offline");
+      await submitCode(app, "river-234");
+      await capture("offline");
+      await app.pressButton("Back");
+      await app.pressButton("Discard");
+      await app.pressButton("Back");
+      await app.pressDevControl("switch", "Firebase is configured");
+      await app.pressButton(/^Clinic sync/);
+      await capture("unavailable");
+    },
+  },
+  {
+    name: "clinic-link",
+    sample: SAMPLE,
+    async run(app, capture) {
+      if (!(await areEmulatorsRunning())) {
+        return console.warn("Skipped clinic-link, which needs `npm run dev:emulators`");
+      }
+      await seedDevEmulators();
+      await app.openSetting("Clinic sync");
+      await app.pressButton("Agree and enter code");
+      await submitCode(app, DEMO_CODES.expired);
+      await app.waitForText(/has expired/);
+      await submitCode(app, DEMO_CODES.valid[0]);
+      await app.waitForText(/^Today, /);
+      await capture("synced");
+      await app.pressDevControl("switch", "Offline");
+      await app.pressDevControl("button", "+7 days");
+      await capture("waiting");
+      await app.pressRole("switch", /^Send daily summaries/);
+      await capture("paused");
+      await app.pressButton("Unlink clinic");
+      await app.pressButton("Unlink");
+      await capture("unlinking");
+      await app.pressDevControl("switch", "Offline");
+      await app.waitForText("Agree and enter code");
+    },
+  },
+];

@@ -1,0 +1,39 @@
+import { useContext, useEffect, useState } from "react";
+
+import type { CardLanguage } from "@/lib/contracts/restroomCard";
+import { runTransaction } from "@/lib/data/storage/runTransaction";
+import { useAppDispatch, useDocument } from "@/lib/features/shell/storeHooks";
+import { useServices } from "@/lib/features/shell/useServices";
+import { RoleContext, useTranslate } from "@/lib/i18n/useTranslate";
+import { useSnackbar } from "@/lib/ui/Snackbar";
+
+import { buildRestroomCardModel, type RestroomCardModel } from "./buildRestroomCardModel";
+
+type RestroomCard = RestroomCardModel & { chooseLanguage: (language: CardLanguage) => void };
+
+/** Keeps the screen on while it is mounted. It needs no profile, and no working storage. */
+export function useRestroomCard(): RestroomCard {
+  const t = useTranslate();
+  const dispatch = useAppDispatch();
+  const showSnackbar = useSnackbar();
+  const { deviceInfo, screenWakeLock } = useServices();
+  const role = useContext(RoleContext);
+  const [chosenLanguage, setChosenLanguage] = useState(useDocument("restroomCard")?.language);
+
+  useEffect(() => screenWakeLock.acquire(), [screenWakeLock]);
+
+  function chooseLanguage(language: CardLanguage): void {
+    setChosenLanguage(language);
+    dispatch(
+      runTransaction(
+        (transaction) => transaction.updateDocument("restroomCard", () => ({ language })),
+        {
+          allowsMissingProfile: true,
+        },
+      ),
+    ).catch(() => showSnackbar({ text: t("restroomCard.languageNotSaved") }));
+  }
+
+  const deviceLanguageTag = deviceInfo.getLocale().languageTag;
+  return { ...buildRestroomCardModel({ chosenLanguage, deviceLanguageTag, role }), chooseLanguage };
+}
