@@ -12,6 +12,7 @@ import { useMetricTrend, useTrendContext } from "@/lib/features/trends/useTrends
 import { Card } from "@/lib/ui/Card";
 import { EmptyState } from "@/lib/ui/EmptyState";
 import { Column } from "@/lib/ui/Layout";
+import { ListCardItem } from "@/lib/ui/ListCardItem";
 import { SectionHeader } from "@/lib/ui/SectionHeader";
 import { GAP } from "@/lib/ui/theme/metrics";
 
@@ -56,16 +57,16 @@ export function MetricDetailScreen({
         ListHeaderComponent={header}
         ListEmptyComponent={status === "ready" ? emptyState : <RangePlaceholder status={status} />}
         renderItem={({ item, index }) => (
-          <MetricDayRow
-            day={item}
-            isFirst={index === 0}
-            isLast={index === days.length - 1}
-            onPress={
-              source === "checkIns"
-                ? () => navigation.navigate("CheckInDetail", { date: item.date })
-                : undefined
-            }
-          />
+          <ListCardItem index={index} itemCount={days.length}>
+            <MetricDayRow
+              day={item}
+              onPress={
+                source === "checkIns"
+                  ? () => navigation.navigate("CheckInDetail", { date: item.date })
+                  : undefined
+              }
+            />
+          </ListCardItem>
         )}
       />
     </StackFrame>

@@ -8,7 +8,7 @@ import { HealthSection } from "@/lib/features/trends/HealthSection";
 import { RangeSelector } from "@/lib/features/trends/RangeSelector";
 import type { TrendDayCount, TrendMetric } from "@/lib/features/trends/TrendMetric";
 import { useTrendContext } from "@/lib/features/trends/useTrends";
-import { formatDate, formatMonthDay } from "@/lib/i18n/format";
+import { formatMonthDay } from "@/lib/i18n/format";
 import { ListCard } from "@/lib/ui/ListCard";
 import { ListRow } from "@/lib/ui/ListRow";
 
@@ -17,15 +17,14 @@ export function TrendsScreen(): ReactElement {
   const [dayCount, setDayCount] = useState<TrendDayCount>(30);
   const context = useTrendContext(dayCount);
   const { range, t } = context;
-  const startLabel =
-    dayCount === 365 ? formatDate(range.startDate, range.endDate) : formatMonthDay(range.startDate);
+  const dates = `${formatMonthDay(range.startDate)} – ${formatMonthDay(range.endDate)}`;
   const openMetric = ({ key, title }: TrendMetric): void =>
     navigation.navigate("MetricDetail", { metricKey: key, title, dayCount });
 
   return (
     <TabScreen
       title={t("common.tabs.Trends")}
-      subtitle={`${startLabel} – ${formatMonthDay(range.endDate)}`}
+      subtitle={dayCount === 365 ? t("trends.pastYear") : dates}
     >
       <RangeSelector dayCount={dayCount} onChange={setDayCount} />
       <ScoreSection

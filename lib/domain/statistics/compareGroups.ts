@@ -1,8 +1,9 @@
-import { calculateMean, calculateSampleVariance } from "./descriptiveStatistics";
+import { calculateMean, calculateSampleVariance, calculateSum } from "./descriptiveStatistics";
 
-export const MIN_COMPARED_DAY_COUNT = 14;
-export const MIN_GROUP_SIZE = 4;
+const MIN_COMPARED_DAY_COUNT = 14;
+const MIN_GROUP_SIZE = 4;
 const MIN_T_STATISTIC = 3;
+const SMALL_GROUP_SIZE = 10;
 
 export type GroupSummary = { mean: number; dayCount: number };
 
@@ -16,19 +17,21 @@ export type GroupComparison = {
 };
 
 /**
- * The standard error of Welch's t, with each variance raised to the pooled variance. Answers are
- * small integers, so a small group often has equal values by chance, which would inflate t.
+ * The standard error of Welch's t. Answers are small integers, so a small group often has equal
+ * values by chance, which would inflate t. Its variance is raised to the pooled variance.
  */
 function calculateStandardError(first: readonly number[], second: readonly number[]): number {
-  const firstVariance = calculateSampleVariance(first);
-  const secondVariance = calculateSampleVariance(second);
+  const groups = [first, second].map((values) => ({
+    size: values.length,
+    variance: calculateSampleVariance(values),
+  }));
   const pooledVariance =
-    ((first.length - 1) * firstVariance + (second.length - 1) * secondVariance) /
+    calculateSum(groups.map(({ size, variance }) => (size - 1) * variance)) /
     (first.length + second.length - 2);
-  return Math.sqrt(
-    Math.max(firstVariance, pooledVariance) / first.length +
-      Math.max(secondVariance, pooledVariance) / second.length,
+  const squaredErrors = groups.map(
+    ({ size, variance }) => Math.max(variance, size < SMALL_GROUP_SIZE ? pooledVariance : 0) / size,
   );
+  return Math.sqrt(calculateSum(squaredErrors));
 }
 
 /** Compares the daily values with and without some exposure. Null when either group is empty. */

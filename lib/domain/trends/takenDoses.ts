@@ -1,17 +1,17 @@
 import type { DoseEvent, Medication } from "@/lib/contracts/medication";
 import { addDays, isInRange, type DateRange, type LocalDate } from "@/lib/time/localDate";
 
-import { getTakenDate } from "../doses/Dose";
+import { getTakenDate, MAX_EARLY_DAY_COUNT } from "../doses/Dose";
 
-const MAX_DOSE_OFFSET_DAYS = 31;
+const MAX_LATE_DAY_COUNT = 31;
 
 export type TakenDose = { date: LocalDate; medicationName: string };
 
 /** Events are stored by scheduled date, so those that were taken in `range` can lie outside it. */
 export function getDoseEventRange({ startDate, endDate }: DateRange): DateRange {
   return {
-    startDate: addDays(startDate, -MAX_DOSE_OFFSET_DAYS),
-    endDate: addDays(endDate, MAX_DOSE_OFFSET_DAYS),
+    startDate: addDays(startDate, -MAX_LATE_DAY_COUNT),
+    endDate: addDays(endDate, MAX_EARLY_DAY_COUNT),
   };
 }
 

@@ -10,12 +10,16 @@ type Props = { metric: TrendMetric; context: TrendContext; plotHeight: number };
 
 export function MetricChart({ metric, context, plotHeight }: Props): ReactElement {
   const { range, t } = context;
+  const { usualRangeLabel } = metric.getChartText();
   const legend: LegendEntry[] = [];
+  if (usualRangeLabel) {
+    legend.push({ shape: "square", tone: "neutral", label: usualRangeLabel });
+  }
   if (metric.doses?.length) {
     legend.push({ shape: "triangle", tone: "biologic", label: t("trends.legend.dose") });
   }
   if (metric.warningDates?.length) {
-    legend.push({ shape: "circle", tone: "critical", label: t("trends.legend.warningSign") });
+    legend.push({ shape: "circle", tone: "critical", label: t("checkIn.warning.label") });
   }
   return (
     <>

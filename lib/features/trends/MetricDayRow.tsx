@@ -1,32 +1,24 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/lib/ui/Icon";
 import { Column } from "@/lib/ui/Layout";
 import { Text } from "@/lib/ui/Text";
-import { CARD_PADDING, MIN_TARGET_SIZE, RADII } from "@/lib/ui/theme/metrics";
-import { createStyles } from "@/lib/ui/theme/ThemeContext";
+import { MIN_TARGET_SIZE } from "@/lib/ui/theme/metrics";
 import { Touchable } from "@/lib/ui/Touchable";
 
 import type { MetricDay } from "./listMetricDays";
 
-type Props = {
-  day: MetricDay;
-  isFirst: boolean;
-  isLast: boolean;
-  onPress: (() => void) | undefined;
-};
+type Props = { day: MetricDay; onPress: (() => void) | undefined };
 
-/** One row of a virtualized list. Together the rows look like a card. */
-export function MetricDayRow({ day, isFirst, isLast, onPress }: Props): ReactElement {
-  const styles = useStyles();
-  const style = [styles.row, isFirst && styles.first, isLast && styles.last];
+export function MetricDayRow({ day, onPress }: Props): ReactElement {
+  const label = [day.dateLabel, day.value, day.events].filter(Boolean).join(", ");
   const content = (
     <>
       <Column gap={0} isFlexible>
         <Text>{day.dateLabel}</Text>
         {day.events !== "" && (
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color={day.hasWarningSign ? "critical" : "secondary"}>
             {day.events}
           </Text>
         )}
@@ -38,33 +30,26 @@ export function MetricDayRow({ day, isFirst, isLast, onPress }: Props): ReactEle
   );
   if (!onPress) {
     return (
-      <View accessible style={style}>
+      <View accessible aria-label={label} style={styles.row}>
         {content}
       </View>
     );
   }
   return (
-    <Touchable onPress={() => onPress()} style={style}>
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.row}>
       {content}
       <Icon name="chevron-forward" size={18} color="secondary" />
     </Touchable>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
-    minHeight: MIN_TARGET_SIZE + 4,
-    paddingHorizontal: CARD_PADDING,
+    minHeight: MIN_TARGET_SIZE,
     paddingVertical: 8,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   value: { maxWidth: "55%", textAlign: "right" },
-}));
+});

@@ -8,6 +8,7 @@ import { GAP } from "@/lib/ui/theme/metrics";
 
 import { buildSparkline } from "./buildMetricChart";
 import { describeAverage } from "./describeTrend";
+import { MetricAverage } from "./MetricAverage";
 import type { TrendContext, TrendMetric } from "./TrendMetric";
 
 type Props = {
@@ -25,7 +26,7 @@ export function MetricGrid({ metrics, context, onOpenMetric }: Props): ReactElem
   return (
     <View style={styles.grid}>
       {metrics.map((metric) => {
-        const { key, title, unit, series } = metric;
+        const { key, title, series } = metric;
         return (
           <Card
             key={key}
@@ -36,12 +37,7 @@ export function MetricGrid({ metrics, context, onOpenMetric }: Props): ReactElem
             <Text variant="caption" color="secondary" style={styles.title}>
               {title}
             </Text>
-            <Text variant="value">
-              {metric.formatNumber(series.mean)}
-              {series.mean !== null && unit !== "" && (
-                <Text variant="caption" color="secondary">{` ${unit}`}</Text>
-              )}
-            </Text>
+            <MetricAverage metric={metric} variant="value" />
             {series.mean === null ? (
               <Text variant="caption" color="secondary" style={styles.emptyChart}>
                 {context.t("trends.noValues")}
@@ -58,7 +54,7 @@ export function MetricGrid({ metrics, context, onOpenMetric }: Props): ReactElem
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
-  tile: { flexGrow: 1, gap: 2, padding: 14 },
+  tile: { flexGrow: 1, gap: 4, padding: 14 },
   title: { flexGrow: 1 },
   emptyChart: { minHeight: 40 },
 });

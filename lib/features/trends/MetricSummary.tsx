@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { MISSING_VALUE } from "@/lib/i18n/format";
 import { Card } from "@/lib/ui/Card";
 import { Divider } from "@/lib/ui/Divider";
 import { Column, Row } from "@/lib/ui/Layout";
 import { Text } from "@/lib/ui/Text";
 
-import { describeAverage } from "./describeTrend";
+import { describeAverageBasis } from "./describeTrend";
+import { MetricAverage } from "./MetricAverage";
 import { MetricChart } from "./MetricChart";
 import type { TrendContext, TrendMetric } from "./TrendMetric";
 
@@ -14,7 +16,9 @@ type Props = { metric: TrendMetric; context: TrendContext };
 
 /** The chart of one metric with its average, its extremes and the notes on how to read it. */
 export function MetricSummary({ metric, context }: Props): ReactElement {
-  const { series, notes = [] } = metric;
+  const { series } = metric;
+  const { notes = [] } = metric.getChartText();
+  const formatStatistic = metric.formatTick ?? metric.formatNumber;
   const statistics = [
     ["lowest", series.min],
     ["highest", series.max],
@@ -22,8 +26,11 @@ export function MetricSummary({ metric, context }: Props): ReactElement {
   ] as const;
   return (
     <Card>
-      <Text variant="heading">{describeAverage(metric, context)}</Text>
-      <MetricChart metric={metric} context={context} plotHeight={180} />
+      <Column accessible gap={2}>
+        <MetricAverage metric={metric} variant="metric" />
+        <Text color="secondary">{describeAverageBasis(metric, context)}</Text>
+      </Column>
+      <MetricChart metric={metric} context={context} plotHeight={metric.isYesNo ? 88 : 168} />
       {!metric.isYesNo && (
         <>
           <Divider />
@@ -33,7 +40,9 @@ export function MetricSummary({ metric, context }: Props): ReactElement {
                 <Text variant="caption" color="secondary">
                   {context.t(`trends.statistics.${name}`)}
                 </Text>
-                <Text variant="value">{metric.formatNumber(value)}</Text>
+                <Text variant="value">
+                  {value === null ? MISSING_VALUE : formatStatistic(value)}
+                </Text>
               </Column>
             ))}
           </Row>

@@ -8,6 +8,15 @@ import type { ValueAxisOptions } from "@/lib/ui/charts/valueAxis";
 export const TREND_DAY_COUNTS = [7, 30, 90, 365] as const;
 export type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];
 
+export type ChartText = {
+  /** Heads the value axis: `From 0 to 10`. */
+  axisTitle: string;
+  /** Names the one band of a watch metric. */
+  usualRangeLabel?: string | null;
+  /** Sentences that help to read the chart. */
+  notes?: string[];
+};
+
 /** One measure over a range, with what a tile, a chart and a list need to show it. */
 export type TrendMetric = {
   key: string;
@@ -15,8 +24,6 @@ export type TrendMetric = {
   series: DailySeries;
   /** Follows a large number: `bpm`. */
   unit: string;
-  /** Heads the value axis: `Energy, 0 to 10`. */
-  axisTitle: string;
   axisOptions: ValueAxisOptions;
   /** A mean or an extreme, without `unit`. */
   formatNumber: (value: number | null) => string;
@@ -29,8 +36,8 @@ export type TrendMetric = {
   bands?: ChartBand[];
   doses?: TakenDose[];
   warningDates?: LocalDate[];
-  /** Sentences that help to read the chart. */
-  notes?: string[];
+  /** A function, because a tile needs none of this text and each translation has a cost. */
+  getChartText: () => ChartText;
 };
 
 export type TrendContext = {

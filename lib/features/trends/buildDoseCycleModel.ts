@@ -2,13 +2,16 @@ import type { ScoreType } from "@/lib/contracts/checkIn";
 import type { Medication } from "@/lib/contracts/medication";
 import {
   REQUIRED_CYCLE_COUNT,
+  type DoseCycleBucket,
   type DoseCycleSummary,
 } from "@/lib/domain/doseCycles/buildDoseCycleSummary";
 import { calculateSum } from "@/lib/domain/statistics/descriptiveStatistics";
+import { describeInterval } from "@/lib/features/medications/describeSchedule";
 import { formatNumber } from "@/lib/i18n/format";
 import type { Translate } from "@/lib/i18n/translate";
 import type { Bar, BarChartLabels } from "@/lib/ui/charts/BarChart";
 import type { Readout } from "@/lib/ui/charts/ChartFrame";
+import type { Tone } from "@/lib/ui/theme/colors";
 
 import type { LegendEntry } from "./ChartLegend";
 
@@ -53,33 +56,37 @@ function describeBucket(day: number, summary: DoseCycleSummary, t: Translate): R
   };
 }
 
-function buildBars({ dayBuckets, overdueBucket, lastDaysStart }: DoseCycleSummary): Bar[] {
-  const bars = dayBuckets.map(({ meanScore }, day): Bar => ({
-    value: meanScore,
-    tone: day < lastDaysStart ? "biologic" : "caution",
-  }));
-  if (overdueBucket.meanScore === null) return bars;
-  return [...bars, { value: overdueBucket.meanScore, tone: "critical" }];
+type BucketGroup = { tone: Tone; label: string; buckets: DoseCycleBucket[] };
+
+/** The last days get their own color only when their scores are higher. */
+function groupBuckets(summary: DoseCycleSummary, t: Translate): BucketGroup[] {
+  const { dayBuckets, overdueBucket, lastDaysStart, lastDaysComparison, intervalDays } = summary;
+  const buildGroup = (tone: Tone, first: number, last: number): BucketGroup => ({
+    tone,
+    label:
+      first === last ? formatCycleDay(first, summary, t) : t("trends.cycles.days", { first, last }),
+    buckets: dayBuckets.slice(first, last + 1),
+  });
+  const groups =
+    (lastDaysComparison?.difference ?? 0) >= MIN_SCORE_DIFFERENCE
+      ? [
+          buildGroup("biologic", 0, lastDaysStart - 1),
+          buildGroup("caution", lastDaysStart, intervalDays - 1),
+        ]
+      : [buildGroup("biologic", 0, intervalDays - 1)];
+  if (overdueBucket.checkInCount > 0) {
+    groups.push({ tone: "critical", label: t("trends.cycles.overdue"), buckets: [overdueBucket] });
+  }
+  return groups;
 }
 
-function buildLegend(summary: DoseCycleSummary, t: Translate): LegendEntry[] {
-  const { dayBuckets, overdueBucket, lastDaysStart, intervalDays } = summary;
-  const formatDays = (first: number, last: number): string =>
-    first === last ? formatCycleDay(first, summary, t) : t("trends.cycles.days", { first, last });
-  const groups = [
-    ["biologic", formatDays(0, lastDaysStart - 1), dayBuckets.slice(0, lastDaysStart)],
-    ["caution", formatDays(lastDaysStart, intervalDays - 1), dayBuckets.slice(lastDaysStart)],
-    ["critical", t("trends.cycles.overdue"), [overdueBucket]],
-  ] as const;
-  return groups.flatMap(([tone, days, buckets]) => {
-    const count = calculateSum(buckets.map(({ checkInCount }) => checkInCount));
-    if (count === 0) return [];
-    return {
-      shape: "square",
-      tone,
-      label: `${days}: ${t("trends.cycles.checkInCount", { count })}`,
-    };
-  });
+function buildLegendEntry({ tone, label, buckets }: BucketGroup, t: Translate): LegendEntry {
+  const count = calculateSum(buckets.map(({ checkInCount }) => checkInCount));
+  return {
+    shape: "square",
+    tone,
+    label: `${label}: ${t("trends.cycles.checkInCount", { count })}`,
+  };
 }
 
 function describeProgress({ daysSinceLastDose }: DoseCycleSummary, t: Translate): string {
@@ -93,25 +100,29 @@ export function buildDoseCycleModel(
 ): DoseCycleModel {
   const { name } = medication;
   const { fullCycleCount: count, intervalDays } = summary;
+  const interval = describeInterval(intervalDays, t).toLowerCase();
   if (!summary.hasEnoughCycles) {
     return {
       status: "inProgress",
-      subtitle: t("trends.cycles.interval", { name, intervalDays }),
+      subtitle: t("trends.cycles.interval", { name, interval }),
       message: describeProgress(summary, t),
       progressFraction: count / REQUIRED_CYCLE_COUNT,
       progressLabel: t("trends.cycles.progress", { count, requiredCount: REQUIRED_CYCLE_COUNT }),
     };
   }
 
-  const bars = buildBars(summary);
+  const groups = groupBuckets(summary, t);
+  const bars = groups.flatMap(({ tone, buckets }) =>
+    buckets.map(({ meanScore }) => ({ value: meanScore, tone })),
+  );
   const message = describePattern(summary, t);
   const labeledDays = new Set([0, Math.floor(intervalDays / 2), bars.length - 1]);
   return {
     status: "ready",
-    subtitle: t("trends.cycles.cycleCount", { name, count, intervalDays }),
+    subtitle: t("trends.cycles.cycleCount", { name, interval, count }),
     message,
     bars,
-    legend: buildLegend(summary, t),
+    legend: groups.map((group) => buildLegendEntry(group, t)),
     labels: {
       summary: t("trends.spoken.cycles", { name, message }),
       unitLabel: t("trends.axisTitles.cycles", { scoreType }),

@@ -1,6 +1,11 @@
 import type { HealthMetric, HealthSample, WearableLink } from "@/lib/contracts/health";
 import { selectComparableSeries, type SeriesKind } from "@/lib/domain/health/comparableSeries";
-import { compareWithBaseline, getComparisonWindows } from "@/lib/domain/health/compareWithBaseline";
+import {
+  compareWithBaseline,
+  COMPARISON_WINDOW_DAYS,
+  getComparisonWindows,
+  type ComparisonWindows,
+} from "@/lib/domain/health/compareWithBaseline";
 import { groupBy } from "@/lib/domain/statistics/groupBy";
 import { buildDailySeries } from "@/lib/domain/trends/dailySeries";
 import {
@@ -13,7 +18,7 @@ import {
 } from "@/lib/features/wearables/metricPresentation";
 import { getEarlierDate, type DateRange } from "@/lib/time/localDate";
 
-import type { TrendContext, TrendMetric } from "./TrendMetric";
+import type { ChartText, TrendContext, TrendMetric } from "./TrendMetric";
 
 const AXIS_STEPS: Partial<Record<SeriesKind, number>> = { sleepMin: 60, temp: 0.1, skinTemp: 0.1 };
 /** These grow during the day, so today's value would pull the line and the mean down. */
@@ -28,17 +33,37 @@ export function getHealthSampleRange({ startDate, endDate }: DateRange): DateRan
 function buildHealthTrend(
   metric: HealthMetric,
   metricSamples: readonly HealthSample[],
+  windows: ComparisonWindows,
   { range, t }: TrendContext,
 ): TrendMetric {
   const { kind, samples } = selectComparableSeries(metricSamples, metric);
-  const { usualRange } = compareWithBaseline(samples, metric, getComparisonWindows(range.endDate));
-  const isCumulative = CUMULATIVE_METRICS.includes(metric);
-  const hasOtherSource = metricSamples.some(
-    ({ date, sourceDevice }) =>
-      sourceDevice !== samples[0]?.sourceDevice && date >= range.startDate,
+  const { usualRange } = compareWithBaseline(
+    samples.slice(-COMPARISON_WINDOW_DAYS),
+    metric,
+    windows,
   );
+  const isCumulative = CUMULATIVE_METRICS.includes(metric);
   const title = getMetricName(kind, t);
   const unit = getMetricUnit(kind, t);
+
+  function getChartText(): ChartText {
+    const hasOtherSource = metricSamples.some(
+      ({ date, sourceDevice }) =>
+        sourceDevice !== samples[0]?.sourceDevice && date >= range.startDate,
+    );
+    return {
+      axisTitle: unit === "" ? title : t("trends.axisTitles.withUnit", { title, unit }),
+      usualRangeLabel:
+        usualRange &&
+        t("trends.legend.usualRange", { range: formatUsualRange(kind, usualRange, t) }),
+      notes: [
+        kind === "skinTemp" && t("trends.notes.skinTemperature"),
+        isCumulative && t("trends.notes.cumulative"),
+        hasOtherSource && t("trends.notes.otherSource"),
+      ].filter((note) => note !== false),
+    };
+  }
+
   return {
     key: metric,
     title,
@@ -46,7 +71,6 @@ function buildHealthTrend(
       isCumulative && date === range.endDate ? null : value,
     ),
     unit,
-    axisTitle: unit === "" ? title : t("trends.axisTitles.withUnit", { title, unit }),
     axisOptions: {
       minStep: AXIS_STEPS[kind] ?? 1,
       includedValues: usualRange ? [usualRange.min, usualRange.max] : [],
@@ -54,12 +78,7 @@ function buildHealthTrend(
     formatNumber: (value) => formatMetricNumber(kind, value, t),
     formatDayValue: (value) => formatMetricValue(kind, value, t),
     bands: usualRange ? [{ from: usualRange.min, to: usualRange.max, tone: "neutral" }] : [],
-    notes: [
-      usualRange && t("trends.notes.usualRange", { range: formatUsualRange(kind, usualRange, t) }),
-      kind === "skinTemp" && t("trends.notes.skinTemperature"),
-      isCumulative && t("trends.notes.cumulative"),
-      hasOtherSource && t("trends.notes.otherSource"),
-    ].filter((note) => typeof note === "string"),
+    getChartText,
   };
 }
 
@@ -69,8 +88,9 @@ export function buildHealthTrends(
   wearableLink: WearableLink | null,
   context: TrendContext,
 ): TrendMetric[] {
+  const windows = getComparisonWindows(context.range.endDate);
   const samplesByMetric = groupBy(healthSamples, ({ metric }) => metric);
   return METRIC_DISPLAY_ORDER.filter((metric) => wearableLink?.grantedMetrics.includes(metric)).map(
-    (metric) => buildHealthTrend(metric, samplesByMetric.get(metric) ?? [], context),
+    (metric) => buildHealthTrend(metric, samplesByMetric.get(metric) ?? [], windows, context),
   );
 }

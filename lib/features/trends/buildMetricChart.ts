@@ -73,7 +73,7 @@ export function listEventLabels(
     .filter(({ date }) => isInRange(date, period))
     .map(({ medicationName }) => t("trends.doseOf", { name: medicationName }));
   const hasWarningSign = warningDates.some((date) => isInRange(date, period));
-  return [...new Set(doseLabels), ...(hasWarningSign ? [t("trends.legend.warningSign")] : [])];
+  return [...new Set(doseLabels), ...(hasWarningSign ? [t("checkIn.warning.label")] : [])];
 }
 
 function describeDay(metric: TrendMetric, dayIndex: number, { range, t }: TrendContext): Readout {
@@ -117,7 +117,8 @@ function buildSpokenSummary(metric: TrendMetric, context: TrendContext): string 
 
 /** The full chart of any metric. */
 export function buildMetricChart(metric: TrendMetric, context: TrendContext): LineChartProps {
-  const { doses = [], warningDates = [], axisTitle } = metric;
+  const { doses = [], warningDates = [] } = metric;
+  const { axisTitle } = metric.getChartText();
   const weeks = listWeeks(metric, MAX_CHART_DAY_COUNT);
   const getDayIndex = (date: LocalDate): number => countDaysBetween(context.range.startDate, date);
   const getPointIndex = (dayIndex: number): number =>

@@ -48,7 +48,6 @@ export function buildScoreTrends(records: ScoreRecords, { range, t }: TrendConte
     title: t(`common.scoreNames.${scoreType}`),
     series: buildScoreSeries(range, checkIns, scoreType),
     unit: "",
-    axisTitle: t("trends.axisTitles.score", { scoreType }),
     axisOptions: { includedValues: [0, MIN_AXIS_TOPS[scoreType]] },
     formatNumber,
     formatDayValue: (score) =>
@@ -60,6 +59,9 @@ export function buildScoreTrends(records: ScoreRecords, { range, t }: TrendConte
     bands: listChartBands(scoreType, t),
     doses,
     warningDates: checkIns.filter(hasWarningSigns).map(({ date }) => date),
-    notes: [t("trends.notes.score")],
+    getChartText: () => ({
+      axisTitle: t("trends.axisTitles.score", { scoreType }),
+      notes: [t("trends.notes.score")],
+    }),
   }));
 }

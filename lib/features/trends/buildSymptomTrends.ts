@@ -13,7 +13,7 @@ type Scale = Omit<TrendMetric, "key" | "title" | "series">;
 function buildRatingScale({ t }: TrendContext, max: number): Scale {
   return {
     unit: t("trends.units.outOf", { max }),
-    axisTitle: t("trends.axisTitles.rating", { max }),
+    getChartText: () => ({ axisTitle: t("trends.axisTitles.rating", { max }) }),
     axisOptions: { includedValues: [0, max] },
     formatNumber,
     formatDayValue: (value) => t("trends.ratingValue", { value, max }),
@@ -22,9 +22,15 @@ function buildRatingScale({ t }: TrendContext, max: number): Scale {
 
 function buildSeverityScale(context: TrendContext, field: "pain" | "urgency" | "blood"): Scale {
   const formatLevel = (value: number): string =>
-    context.t(`trends.levels.${field}.${SEVERITY_LEVELS[value] ?? MAX_SEVERITY}`);
+    context.t(`checkIn.levels.${field}.${SEVERITY_LEVELS[value] ?? MAX_SEVERITY}`);
   return {
     ...buildRatingScale(context, MAX_SEVERITY),
+    getChartText: () => ({
+      axisTitle: context.t("trends.axisTitles.severity", {
+        lowest: formatLevel(0),
+        highest: formatLevel(MAX_SEVERITY),
+      }),
+    }),
     formatDayValue: formatLevel,
     formatTick: formatLevel,
   };
@@ -33,7 +39,7 @@ function buildSeverityScale(context: TrendContext, field: "pain" | "urgency" | "
 function buildCountScale({ t }: TrendContext): Scale {
   return {
     unit: t("trends.units.perDay"),
-    axisTitle: t("trends.axisTitles.count"),
+    getChartText: () => ({ axisTitle: t("trends.axisTitles.count") }),
     axisOptions: { includedValues: [0, 4] },
     formatNumber,
     formatDayValue: (count) => t("trends.stoolCount", { count }),
@@ -44,7 +50,7 @@ function buildYesNoScale({ t }: TrendContext): Scale {
   const formatAnswer = (value: number): string => t(value === 0 ? "common.no" : "common.yes");
   return {
     unit: t("trends.units.ofDays"),
-    axisTitle: t("trends.axisTitles.yesNo"),
+    getChartText: () => ({ axisTitle: t("trends.axisTitles.yesNo") }),
     axisOptions: { includedValues: [0, 1] },
     formatNumber: (share) => (share === null ? MISSING_VALUE : `${formatNumber(100 * share, 0)}%`),
     formatDayValue: formatAnswer,

@@ -7,6 +7,7 @@ import type { TrendContext, TrendMetric } from "./TrendMetric";
 
 /** With fewer days in either period, a change would mostly be noise. */
 const MIN_COMPARED_DAY_COUNT = 3;
+const MIN_COMPARED_FRACTION = 0.25;
 const MIN_SCORE_CHANGE = 0.5;
 
 /** `6.5 out of 10`, `97%` or `7 h 10`. */
@@ -25,7 +26,7 @@ function describeCoverage(series: DailySeries, { trackingStartDate, t }: TrendCo
   });
 }
 
-/** `Average 7 over 2 of 4 days.` */
+/** `Average 7 over 2 of 4 days` */
 export function describeAverage(metric: TrendMetric, context: TrendContext): string {
   const { t } = context;
   const { mean, values, recordedDayCount } = metric.series;
@@ -40,6 +41,12 @@ export function describeAverage(metric: TrendMetric, context: TrendContext): str
   });
 }
 
+/** The caption under a large mean: `Average over 2 of 4 days`. */
+export function describeAverageBasis(metric: TrendMetric, context: TrendContext): string {
+  if (metric.isYesNo) return describeAverage(metric, context);
+  return context.t("trends.averageBasis", { coverage: describeCoverage(metric.series, context) });
+}
+
 /** Compares two score series of equal length. Null when either has too few days. */
 export function describeScoreChange(
   series: DailySeries,
@@ -48,7 +55,8 @@ export function describeScoreChange(
 ): string | null {
   const dayCount = Math.min(series.recordedDayCount, previousSeries.recordedDayCount);
   if (series.mean === null || previousSeries.mean === null) return null;
-  if (dayCount < MIN_COMPARED_DAY_COUNT) return null;
+  if (dayCount < Math.max(MIN_COMPARED_DAY_COUNT, MIN_COMPARED_FRACTION * series.dayCount))
+    return null;
 
   const change = series.mean - previousSeries.mean;
   const values = { previousMean: formatNumber(previousSeries.mean), dayCount: series.dayCount };

@@ -4,7 +4,13 @@ import { addDays, type LocalDate } from "@/lib/time/localDate";
 import { listEventLabels } from "./buildMetricChart";
 import type { TrendContext, TrendMetric } from "./TrendMetric";
 
-export type MetricDay = { date: LocalDate; dateLabel: string; value: string; events: string };
+export type MetricDay = {
+  date: LocalDate;
+  dateLabel: string;
+  value: string;
+  events: string;
+  hasWarningSign: boolean;
+};
 
 /** The days of `metric` that have a value, newest first. */
 export function listMetricDays(metric: TrendMetric, { range, t }: TrendContext): MetricDay[] {
@@ -17,6 +23,7 @@ export function listMetricDays(metric: TrendMetric, { range, t }: TrendContext):
         dateLabel: formatRelativeDate(date, range.endDate, t),
         value: metric.formatDayValue(value),
         events: listEventLabels(metric, { startDate: date, endDate: date }, t).join(" · "),
+        hasWarningSign: metric.warningDates?.includes(date) ?? false,
       };
     })
     .reverse();

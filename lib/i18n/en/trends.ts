@@ -1,6 +1,7 @@
 export const trends = {
   range: "Period",
   ranges: { 7: "7 days", 30: "30 days", 90: "90 days", 365: "1 year" },
+  pastYear: "Past 12 months",
   sections: { symptoms: "Symptom averages", watch: "Watch data averages", days: "Day by day" },
   symptoms: {
     energy: "Energy",
@@ -8,17 +9,13 @@ export const trends = {
     stools: "Bowel movements",
     liquidStools: "Liquid stools",
     urgency: "Urgency",
-    blood: "Blood",
-  },
-  levels: {
-    pain: { 0: "None", 1: "Mild", 2: "Moderate", 3: "Severe" },
-    urgency: { 0: "None", 1: "Hurry", 2: "Right away", 3: "Accident" },
-    blood: { 0: "None", 1: "Trace", 2: "Sometimes", 3: "Usually" },
+    blood: "Blood in stool",
   },
   units: { outOf: "out of {{max}}", perDay: "a day", ofDays: "of days" },
   axisTitles: {
     score: "{{scoreType}} points, lower is better",
     rating: "From 0 to {{max}}",
+    severity: "“{{lowest}}” is 0 and “{{highest}}” is 3",
     count: "Number a day",
     yesNo: "Yes or no",
     withUnit: "{{title}}, {{unit}}",
@@ -31,6 +28,7 @@ export const trends = {
   stoolCount_other: "{{count}} stools",
   averageValue: "Average {{mean}}",
   average: "Average {{mean}} over {{coverage}}",
+  averageBasis: "Average over {{coverage}}",
   coverage_one: "{{count}} day",
   coverage_other: "{{recordedCount}} of {{count}} days",
   yesCount_one: "Yes on {{yesCount}} of {{count}} answered day",
@@ -44,11 +42,13 @@ export const trends = {
     lower: "Down from {{previousMean}} in the {{dayCount}} days before",
   },
   statistics: { lowest: "Lowest", highest: "Highest", latest: "Latest" },
-  legend: { dose: "Biologic dose", warningSign: "Warning sign" },
+  legend: {
+    dose: "Biologic dose",
+    usualRange: "Your usual range: {{range}}",
+    usualRange_caregiver: "Their usual range: {{range}}",
+  },
   notes: {
     score: "The score is self-reported. A gap is a day without a check-in, and is not averaged.",
-    usualRange: "The shaded band is your usual range, {{range}}.",
-    usualRange_caregiver: "The shaded band is their usual range, {{range}}.",
     skinTemperature: "The watch reports the change from its own baseline.",
     cumulative: "Today’s total appears once the day is over.",
     otherSource: "Days from another app or sensor are left out, because they measure differently.",
@@ -85,8 +85,8 @@ export const trends = {
   history: { title: "Check-in history", message: "Every past day, with its notes" },
   cycles: {
     title: "Between Doses",
-    interval: "{{name}} · every {{intervalDays}} days",
-    cycleCount: "{{name}} · {{count}} cycles of {{intervalDays}} days",
+    interval: "{{name}} · {{interval}}",
+    cycleCount: "{{name}} · {{interval}} · {{count}} cycles",
     progress: "{{count}} of {{requiredCount}} full cycles",
     needsDose:
       "Mark a dose as taken in Meds and keep checking in. After two full cycles, this shows how symptoms change from one dose to the next.",

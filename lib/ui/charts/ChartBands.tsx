@@ -4,47 +4,50 @@ import { G, Rect, Text as SvgText } from "react-native-svg";
 import type { Tone } from "../theme/colors";
 import { useColors } from "../theme/ThemeContext";
 import { FONTS } from "../theme/typography";
-import type { ChartLayout } from "./useChartLayout";
+import { chooseLabelBox } from "./chooseLabelBox";
+import type { LineGeometry } from "./lineGeometry";
+import { estimateTextWidth, type ChartLayout } from "./useChartLayout";
 
 /** A tinted range of values: a score band or a usual range. Either end may be infinite. */
 export type ChartBand = { from: number; to: number; tone: Tone; label?: string };
 
-type Props = {
-  layout: ChartLayout;
-  bands: readonly ChartBand[];
-  scaleY: (value: number) => number;
-};
+type Props = { layout: ChartLayout; bands: readonly ChartBand[]; geometry: LineGeometry };
 
-const BAND_OPACITY = 0.6;
-const LABEL_INSET = 6;
+const BAND_OPACITY = 0.7;
+const LABEL_HEIGHT_EM = 1.25;
 
-export function ChartBands({ layout: { plot, fontSize }, bands, scaleY }: Props): ReactElement {
+export function ChartBands({ layout: { plot, fontSize }, bands, geometry }: Props): ReactElement {
   const colors = useColors();
+  const { scaleY, positions } = geometry;
   return (
     <G>
-      {bands.map(({ from, to, tone, label }) => {
-        const y = scaleY(to);
-        const height = scaleY(from) - y;
-        if (height <= 1) return null;
-        const { tint, text } = colors.tones[tone];
+      {bands.map(({ from, to, tone, label = "" }) => {
+        const area = { ...plot, top: scaleY(to), height: scaleY(from) - scaleY(to) };
+        if (area.height <= 1) return null;
+        const labelSize = {
+          width: estimateTextWidth(label, fontSize),
+          height: fontSize * LABEL_HEIGHT_EM,
+        };
+        const hasLabel = label !== "" && area.height >= fontSize;
+        const labelBox = hasLabel ? chooseLabelBox(labelSize, area, positions) : null;
         return (
           <G key={from}>
             <Rect
-              x={plot.left}
-              y={y + 0.5}
-              width={plot.width}
-              height={height - 1}
+              x={area.left}
+              y={area.top + 0.5}
+              width={area.width}
+              height={area.height - 1}
               rx={4}
-              fill={tint}
+              fill={colors.tones[tone].tint}
               fillOpacity={BAND_OPACITY}
             />
-            {label !== undefined && height > fontSize + 2 && (
+            {labelBox && (
               <SvgText
-                x={plot.left + LABEL_INSET}
-                y={y + Math.min(height / 2, fontSize) + fontSize / 3}
+                x={labelBox.left}
+                y={labelBox.top + fontSize}
                 fontFamily={FONTS.regular}
                 fontSize={fontSize}
-                fill={text}
+                fill={colors.tones[tone].text}
               >
                 {label}
               </SvgText>

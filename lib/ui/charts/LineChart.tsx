@@ -76,7 +76,7 @@ export function LineChart({
     return (
       <View aria-hidden onLayout={layout.onLayout} style={{ pointerEvents: "none" }}>
         <ChartCanvas layout={layout}>
-          <ChartBands layout={layout} bands={bands} scaleY={scaleY} />
+          <ChartBands layout={layout} bands={bands} geometry={geometry} />
           <LineSeries {...series} isCompact />
         </ChartCanvas>
       </View>
@@ -97,7 +97,7 @@ export function LineChart({
       selection={selection}
       onTouch={(x) => setSelectedIndex(x === null ? undefined : findNearestIndex(xCoordinates, x))}
     >
-      <ChartBands layout={layout} bands={bands} scaleY={scaleY} />
+      <ChartBands layout={layout} bands={bands} geometry={geometry} />
       <ChartAxes
         layout={layout}
         ticks={axis.ticks.map((tick) => ({ y: scaleY(tick), text: labels.formatTick(tick) }))}
