@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { scoreTypeSchema } from "./checkIn";
+import { healthMetricSchema } from "./health";
 import { idSchema, instantSchema, localDateSchema } from "./primitives";
 
 const groupSummarySchema = z.object({ mean: z.number(), dayCount: z.int().min(1) });
@@ -9,6 +10,8 @@ const groupSummarySchema = z.object({ mean: z.number(), dayCount: z.int().min(1)
 export const tipFindingSchema = z.object({
   /** The custom symptom or the medication that the tip is about. */
   subjectId: idSchema.optional(),
+  /** The watch metric that the tip was computed from. */
+  metric: healthMetricSchema.optional(),
   scoreType: scoreTypeSchema,
   /** The value that separates the two groups of days, in the unit of the rule. */
   threshold: z.number().optional(),

@@ -1,5 +1,5 @@
 import type { CheckIn, CustomSymptom, ScoreType } from "@/lib/contracts/checkIn";
-import type { HealthSample } from "@/lib/contracts/health";
+import type { HealthMetric, HealthSample } from "@/lib/contracts/health";
 import type { DoseEvent, Medication } from "@/lib/contracts/medication";
 import type { LocalDate } from "@/lib/time/localDate";
 
@@ -23,6 +23,7 @@ export type TipInput = {
 
 export type TipCandidate = {
   subjectId?: string;
+  metric?: HealthMetric;
   threshold?: number;
   comparison: GroupComparison | null;
 };

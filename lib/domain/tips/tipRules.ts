@@ -11,6 +11,7 @@ import type { TipCandidate, TipInput, TipRule } from "./TipRule";
 const SHORT_SLEEP_MINUTES = 360;
 const HIGH_SYMPTOM_RATING = 6;
 const RAISED_HEART_RATE_BPM = 3;
+const STEP_COUNT_ROUNDING = 500;
 const WEEKEND_INDEXES = [0, 6];
 
 /** The meaningful change in a score, in stools a day, and in energy out of 10. */
@@ -57,7 +58,7 @@ function createLaggedTest<Value>(
 function compareShortSleep(input: TipInput, outcome: Outcome): TipCandidate[] {
   const sleepByDay = indexSamples(input, "sleepMin");
   const isExposed = createLaggedTest(sleepByDay, 0, (minutes) => minutes < SHORT_SLEEP_MINUTES);
-  return [{ comparison: compareCheckIns(input, outcome, isExposed) }];
+  return [{ metric: "sleepMin", comparison: compareCheckIns(input, outcome, isExposed) }];
 }
 
 function compareCustomSymptoms(
@@ -108,15 +109,15 @@ function compareRaisedHeartRate(input: TipInput): TipCandidate[] {
   const mean = calculateMean([...heartRateByDay.values()]) ?? 0;
   const threshold = Math.round(mean) + RAISED_HEART_RATE_BPM;
   const isExposed = createLaggedTest(heartRateByDay, 0, (bpm) => bpm >= threshold);
-  return [{ threshold, comparison: compareCheckIns(input, "score", isExposed) }];
+  return [{ metric: "rhr", threshold, comparison: compareCheckIns(input, "score", isExposed) }];
 }
 
 function compareActiveDays(input: TipInput): TipCandidate[] {
   const stepsByDay = indexSamples(input, "steps");
   const mean = calculateMean([...stepsByDay.values()]) ?? 0;
-  const threshold = Math.round(mean / 500) * 500;
+  const threshold = Math.round(mean / STEP_COUNT_ROUNDING) * STEP_COUNT_ROUNDING;
   const isExposed = createLaggedTest(stepsByDay, 1, (steps) => steps >= threshold);
-  return [{ threshold, comparison: compareCheckIns(input, "energy", isExposed) }];
+  return [{ metric: "steps", threshold, comparison: compareCheckIns(input, "energy", isExposed) }];
 }
 
 function compareNightStools(input: TipInput): TipCandidate[] {

@@ -1,24 +1,25 @@
 import type { Tip } from "@/lib/contracts/tip";
+import type { Documents } from "@/lib/data/storage/registry";
 import { TIP_RULE_KEYS } from "@/lib/domain/tips/tipRules";
 import { formatNumber } from "@/lib/i18n/format";
 import type { Translate } from "@/lib/i18n/translate";
 
 export type TipModel = { id: string; message: string; evidence: string };
 
-/**
- * `subjects` holds the custom symptoms and medications. Null when the tip is dismissed, or when its
- * rule or its subject no longer exists.
- */
+type TipSources = Pick<Documents, "customSymptoms" | "medications" | "wearableLink">;
+
+/** Null when the tip is dismissed, or when its rule, subject or watch permission is gone. */
 export function buildTipModel(
   tip: Tip,
-  subjects: readonly { id: string; name: string }[],
+  { customSymptoms, medications, wearableLink }: TipSources,
   t: Translate,
 ): TipModel | null {
   const ruleKey = TIP_RULE_KEYS.find((key) => key === tip.ruleKey);
   if (tip.dismissed || !tip.finding || !ruleKey) return null;
-  const { subjectId, scoreType, threshold = 0, exposed, control } = tip.finding;
-  const subject = subjects.find(({ id }) => id === subjectId);
+  const { subjectId, metric, scoreType, threshold = 0, exposed, control } = tip.finding;
+  const subject = [...customSymptoms, ...medications].find(({ id }) => id === subjectId);
   if (subjectId !== undefined && !subject) return null;
+  if (metric !== undefined && !wearableLink?.grantedMetrics.includes(metric)) return null;
 
   return {
     id: tip.id,

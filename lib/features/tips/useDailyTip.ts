@@ -17,11 +17,12 @@ export function useDailyTip(): TipModel | null {
   const tip = findShownTip(useDocument("tips"), today);
   const customSymptoms = useDocument("customSymptoms");
   const medications = useDocument("medications");
-  const lastReadAt = useDocument("wearableLink")?.lastReadAt;
+  const wearableLink = useDocument("wearableLink");
+  const lastReadAt = wearableLink?.lastReadAt;
 
   useEffect(() => {
     dispatch(chooseDailyTip()).catch((error: unknown) => crashReporter.reportError(error));
   }, [dispatch, crashReporter, today, lastReadAt]);
 
-  return tip ? buildTipModel(tip, [...customSymptoms, ...medications], t) : null;
+  return tip ? buildTipModel(tip, { customSymptoms, medications, wearableLink }, t) : null;
 }

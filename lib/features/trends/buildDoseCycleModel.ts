@@ -100,7 +100,7 @@ export function buildDoseCycleModel(
 ): DoseCycleModel {
   const { name } = medication;
   const { fullCycleCount: count, intervalDays } = summary;
-  const interval = describeInterval(intervalDays, t).toLowerCase();
+  const interval = describeInterval(intervalDays, t);
   if (!summary.hasEnoughCycles) {
     return {
       status: "inProgress",
