@@ -17,7 +17,12 @@ export function Column({
   style,
   ...props
 }: ColumnProps): ReactElement {
-  return <View {...props} style={[{ gap, alignItems: align }, isFlexible && { flex: 1 }, style]} />;
+  return (
+    <View
+      {...props}
+      style={[{ rowGap: gap, columnGap: gap, alignItems: align }, isFlexible && { flex: 1 }, style]}
+    />
+  );
 }
 
 type RowProps = ColumnProps & {

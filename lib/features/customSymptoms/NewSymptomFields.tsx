@@ -5,8 +5,8 @@ import { customSymptomSchema } from "@/lib/contracts/checkIn";
 import { useDocument } from "@/lib/features/shell/storeHooks";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Chip } from "@/lib/ui/Chip";
+import { ChipGroup } from "@/lib/ui/ChipGroup";
 import { Field } from "@/lib/ui/Field";
-import { Row } from "@/lib/ui/Layout";
 import { SegmentedControl } from "@/lib/ui/SegmentedControl";
 
 import type { SymptomValues } from "./useSymptomForm";
@@ -31,7 +31,7 @@ export function NewSymptomFields({ form }: { form: UseFormReturn<SymptomValues> 
 
   return (
     <>
-      <Row isWrapping gap={0} style={{ columnGap: 8 }}>
+      <ChipGroup>
         {suggestions.map((values) => (
           <Chip
             key={values.name}
@@ -39,7 +39,7 @@ export function NewSymptomFields({ form }: { form: UseFormReturn<SymptomValues> 
             onPress={() => form.reset(values, { keepDefaultValues: true })}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <Field label={t("checkIn.symptoms.type")} hint={t("checkIn.symptoms.typeHint")}>
         <SegmentedControl
           label={t("checkIn.symptoms.type")}
