@@ -4,7 +4,12 @@ import { listDoses } from "@/lib/domain/doses/listDoses";
 import { reconcileReminders } from "@/lib/features/reminders/reconcileReminders";
 import { sendTestReminder } from "@/lib/features/reminders/sendTestReminder";
 import { MINUTE_MS } from "@/lib/time/localDate";
-import { buildBiologic, buildDailyPhase, buildMedication } from "@/test/medicationBuilders";
+import {
+  buildBiologic,
+  buildDailyPhase,
+  buildIntervalPhase,
+  buildMedication,
+} from "@/test/medicationBuilders";
 import {
   flushPromises,
   listAlertTimes,
@@ -159,6 +164,19 @@ describe("a displayed reminder", () => {
     const { store, clock, notifications } = await displayMondayReminder();
     clock.setLocalTime("2027-01-11", "20:00");
     await store.dispatch(reconcileReminders());
+    expect(await notifications.listDisplayed()).toEqual([]);
+  });
+
+  test("is removed when its medicine is stopped", async () => {
+    const { store, clock, notifications } = await startReminders({
+      medications: [buildBiologic()],
+    });
+    clock.setLocalTime("2027-01-19", "09:00");
+    const phases = [buildIntervalPhase({ endDate: "2027-01-18" })];
+    await store.dispatch(
+      updateDocument("medications", () => [buildBiologic({ phases, active: false })]),
+    );
+    await flushPromises();
     expect(await notifications.listDisplayed()).toEqual([]);
   });
 

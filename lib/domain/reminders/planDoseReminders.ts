@@ -54,7 +54,10 @@ export function planDoseReminders(
   { now, timeZone, today }: PlanningClock,
 ): PlannedDoseReminder[] {
   const remindersById = new Map<string, PlannedDoseReminder>();
-  for (const medication of medications) {
+  // A stop or a pause keeps earlier doses in the schedule, and those must not remind either.
+  for (const medication of medications.filter(
+    ({ active, pausedPhases }) => active && !pausedPhases,
+  )) {
     const doses = listDoseRanges(medication, today)
       .flatMap((range) => listDoses([medication], doseEvents, { ...range, now, timeZone }))
       .filter((dose) => !isRecorded(dose))

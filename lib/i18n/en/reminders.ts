@@ -57,7 +57,7 @@ export const reminders = {
     allow: "Open setting",
     decline: "Not now",
     title: "Exact timing",
-    hint: "Allow “Alarms & reminders”, so that none is late",
+    hint: "Allow “Alarms & reminders”, to avoid delays",
     allowed: "Exact timing is on.",
     denied: "Exact timing is off, so reminders can be late.",
   },
