@@ -32,7 +32,7 @@ function StatusFigure({ label, value }: { label: string; value: string }): React
       gap={2}
       accessible
       aria-label={`${label}: ${value}`}
-      style={{ flexGrow: 1, flexBasis: 130 }}
+      style={{ flexGrow: 1, maxWidth: "100%" }}
     >
       <Text variant="caption" color="secondary">
         {label}

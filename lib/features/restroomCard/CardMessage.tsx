@@ -32,7 +32,7 @@ export function CardMessage({ card, ownCard }: Props): ReactElement {
         variant="metric"
         color="onAccent"
         role="heading"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         style={[styles.headline, directionStyle]}
       >
         {card.headline}
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   message: { paddingHorizontal: 8 },
   mirrored: { flexDirection: "row-reverse" },
   label: { flex: 1, lineHeight: 26, letterSpacing: 0 },
-  headline: { fontSize: 36, lineHeight: 46, letterSpacing: 0 },
+  headline: { fontSize: 38, lineHeight: 48, letterSpacing: 0 },
   body: { fontSize: 20, lineHeight: 30 },
   divider: { height: 1, backgroundColor: RESTROOM_CARD_COLORS.divider },
   ownText: { color: RESTROOM_CARD_COLORS.secondaryText, lineHeight: 23 },

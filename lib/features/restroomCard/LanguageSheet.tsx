@@ -41,7 +41,7 @@ export function LanguageSheet({
             onPress={() => onSelect(language)}
             style={[styles.option, language === selectedLanguage && styles.selectedOption]}
           >
-            <Column gap={0} align="flex-start" isFlexible>
+            <Column gap={0} align="flex-start" style={styles.names}>
               <Text variant="bodyStrong">{CARD_TEXT[language].name}</Text>
               <Text variant="caption" color="secondary">
                 {t(`restroomCard.languages.${language}`)}
@@ -57,7 +57,8 @@ export function LanguageSheet({
 
 const useStyles = createStyles((colors) => ({
   option: {
-    width: "48%",
+    minWidth: "48%",
+    maxWidth: "100%",
     flexGrow: 1,
     minHeight: 56,
     paddingHorizontal: 12,
@@ -69,6 +70,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.control,
     backgroundColor: colors.control,
   },
+  names: { flexGrow: 1, flexShrink: 1 },
   selectedOption: {
     borderColor: colors.tones.accent.text,
     backgroundColor: colors.tones.accent.tint,

@@ -15,7 +15,7 @@ export const clinic = {
   },
   shared: {
     title: "What is sent for each day",
-    score: { title: "Symptom score", detail: "The total, and whether it is an HBI or an SCCAI" },
+    score: { title: "Symptom score", detail: "The check-in’s total, and which scale it uses" },
     adherence: { title: "Doses taken", detail: "One percentage for all medicines together" },
     metrics: {
       title: "Watch data, if linked",
@@ -69,7 +69,7 @@ export const clinic = {
   },
   toggle: {
     title: "Send daily summaries",
-    hint: "After a pause, the days in between are sent too",
+    hint: "Paused days are sent when you resume",
   },
   unlink: {
     action: "Unlink clinic",

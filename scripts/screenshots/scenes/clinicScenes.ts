@@ -36,6 +36,10 @@ export const clinicScenes: Scene[] = [
       await capture("languages");
       await app.pressRole("radio", /Español/);
       await capture("spanish");
+      await chooseLanguage(app, /Ελληνικά/);
+      await capture("greek");
+      await chooseLanguage(app, /हिन्दी/);
+      await capture("hindi");
       await chooseLanguage(app, /العربية/);
       await app.pressDevControl("switch", "Offline");
       await capture("arabic-offline");
