@@ -15,7 +15,7 @@ import type { Tone } from "@/lib/ui/theme/colors";
 
 import type { LegendEntry } from "./ChartLegend";
 
-export type DoseCycleModel = { subtitle: string; message: string } & (
+export type DoseCycleModel = { medicationId: string; subtitle: string; message: string } & (
   | { status: "inProgress"; progressFraction: number; progressLabel: string }
   | { status: "ready"; bars: Bar[]; labels: BarChartLabels; legend: LegendEntry[] }
 );
@@ -98,12 +98,13 @@ export function buildDoseCycleModel(
   scoreType: ScoreType,
   t: Translate,
 ): DoseCycleModel {
-  const { name } = medication;
+  const { id: medicationId, name } = medication;
   const { fullCycleCount: count, intervalDays } = summary;
   const interval = describeInterval(intervalDays, t);
   if (!summary.hasEnoughCycles) {
     return {
       status: "inProgress",
+      medicationId,
       subtitle: t("trends.cycles.interval", { name, interval }),
       message: describeProgress(summary, t),
       progressFraction: count / REQUIRED_CYCLE_COUNT,
@@ -119,6 +120,7 @@ export function buildDoseCycleModel(
   const labeledDays = new Set([0, Math.floor(intervalDays / 2), bars.length - 1]);
   return {
     status: "ready",
+    medicationId,
     subtitle: t("trends.cycles.cycleCount", { name, interval, count }),
     message,
     bars,

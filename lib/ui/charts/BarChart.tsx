@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Line, Rect } from "react-native-svg";
 
 import type { Tone } from "../theme/colors";
@@ -6,8 +6,8 @@ import { useColors } from "../theme/ThemeContext";
 import { buildBarGeometry } from "./barGeometry";
 import { ChartAxes, type AxisLabel } from "./ChartAxes";
 import { ChartFrame, type Readout } from "./ChartFrame";
-import { findNearestIndex } from "./plotArea";
 import { useChartLayout } from "./useChartLayout";
+import { useChartSelection } from "./useChartSelection";
 import { buildValueAxis } from "./valueAxis";
 
 /** A null `value` leaves its slot empty. */
@@ -31,26 +31,21 @@ const UNSELECTED_OPACITY = 0.45;
 
 export function BarChart({ bars, labels, plotHeight = 104 }: Props): ReactElement {
   const colors = useColors();
-  const [selectedIndex, setSelectedIndex] = useState<number>();
   const values = bars.map(({ value }) => value);
   const axis = buildValueAxis(values, { includedValues: [0] });
   const tickLabels = axis.ticks.map((tick) => labels.formatTick(tick));
   const layout = useChartLayout({ plotHeight, tickLabels });
   const { plot } = layout;
   const { rectangles, centers, scaleY } = buildBarGeometry({ values, axis, plot });
+  const { selection, onTouch } = useChartSelection(centers, labels.describeBar);
 
-  const selectedX = centers[selectedIndex ?? -1];
-  const selection =
-    selectedIndex === undefined || selectedX === undefined
-      ? null
-      : { x: selectedX, readout: labels.describeBar(selectedIndex) };
   return (
     <ChartFrame
       layout={layout}
       summary={labels.summary}
       unitLabel={labels.unitLabel}
       selection={selection}
-      onTouch={(x) => setSelectedIndex(x === null ? undefined : findNearestIndex(centers, x))}
+      onTouch={onTouch}
     >
       <ChartAxes
         layout={layout}
@@ -76,7 +71,7 @@ export function BarChart({ bars, labels, plotHeight = 104 }: Props): ReactElemen
             {...rectangle}
             rx={Math.min(rectangle.width / 3, MAX_CORNER_RADIUS)}
             fill={colors.tones[tone].fill}
-            fillOpacity={selection && index !== selectedIndex ? UNSELECTED_OPACITY : 1}
+            fillOpacity={selection && index !== selection.index ? UNSELECTED_OPACITY : 1}
           />
         );
       })}

@@ -10,11 +10,13 @@ import type { ChartLayout } from "./useChartLayout";
 /** What a touch shows, such as `{ title: "62 bpm", detail: "Sat, Jan 9" }`. */
 export type Readout = { title: string; detail: string };
 
+export type ChartSelection = { index: number; x: number; readout: Readout };
+
 type Props = {
   layout: ChartLayout;
   summary: string;
   unitLabel: string;
-  selection: { x: number; readout: Readout } | null;
+  selection: ChartSelection | null;
   /** Receives the x coordinate of the touch, or null once the touch has become a scroll. */
   onTouch: (x: number | null) => void;
   children: ReactNode;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Line, Path } from "react-native-svg";
 
@@ -9,8 +9,8 @@ import { ChartBands, type ChartBand } from "./ChartBands";
 import { ChartCanvas, ChartFrame, type Readout } from "./ChartFrame";
 import { buildLineGeometry, buildMarkerPath, type LinePoint, type XRange } from "./lineGeometry";
 import { LineSeries } from "./LineSeries";
-import { findNearestIndex } from "./plotArea";
 import { useChartLayout } from "./useChartLayout";
+import { useChartSelection } from "./useChartSelection";
 import { buildValueAxis, type ValueAxisOptions } from "./valueAxis";
 
 /** The axes and the text of a full chart. */
@@ -61,7 +61,6 @@ export function LineChart({
   plotHeight = labels ? DEFAULT_PLOT_HEIGHT : SPARKLINE_PLOT_HEIGHT,
 }: LineChartProps): ReactElement {
   const colors = useColors();
-  const [selectedIndex, setSelectedIndex] = useState<number>();
   const values = points.map(({ value }) => value);
   const axis = buildValueAxis(values, axisOptions);
   const tickLabels = labels ? axis.ticks.map((tick) => labels.formatTick(tick)) : null;
@@ -70,6 +69,8 @@ export function LineChart({
   const plot = { left: left + POINT_INSET, top, width: width - 2 * POINT_INSET, height };
   const geometry = buildLineGeometry({ points, xRange, axis, plot });
   const { scaleX, scaleY } = geometry;
+  const xCoordinates = labels ? points.map(({ x }) => scaleX(x)) : [];
+  const { selection, onTouch } = useChartSelection(xCoordinates, labels?.describePoint);
   const series = { geometry, color: colors.tones[tone].text, isScatter, alertIndexes };
 
   if (!labels) {
@@ -83,19 +84,13 @@ export function LineChart({
     );
   }
 
-  const xCoordinates = points.map(({ x }) => scaleX(x));
-  const selectedX = xCoordinates[selectedIndex ?? -1];
-  const selection =
-    selectedIndex === undefined || selectedX === undefined
-      ? null
-      : { x: selectedX, readout: labels.describePoint(selectedIndex) };
   return (
     <ChartFrame
       layout={layout}
       summary={labels.summary}
       unitLabel={labels.unitLabel}
       selection={selection}
-      onTouch={(x) => setSelectedIndex(x === null ? undefined : findNearestIndex(xCoordinates, x))}
+      onTouch={onTouch}
     >
       <ChartBands layout={layout} bands={bands} geometry={geometry} />
       <ChartAxes
@@ -111,7 +106,7 @@ export function LineChart({
       {selection && (
         <Line x1={selection.x} x2={selection.x} y1={0} y2={top + height} stroke={colors.outline} />
       )}
-      <LineSeries {...series} isCompact={false} highlightedIndex={selectedIndex} />
+      <LineSeries {...series} isCompact={false} highlightedIndex={selection?.index} />
     </ChartFrame>
   );
 }
