@@ -3,9 +3,17 @@ import { screen } from "@testing-library/react-native";
 import type { BillingOutcome } from "@/dev/FakeBilling";
 import type { StorageSeed } from "@/dev/samples/seedStorage";
 import type { Report } from "@/lib/contracts/report";
+import { getDocumentKey } from "@/lib/data/storage/registry";
 import { DAY_MS } from "@/lib/time/localDate";
 
-import { enterForeground, openTab, pressButton, pressRole, renderApp } from "../renderApp";
+import {
+  enterForeground,
+  openTab,
+  pressButton,
+  pressRole,
+  renderApp,
+  restartApp,
+} from "../renderApp";
 
 const ENDED_TRIAL = { trial: { trialStart: "2026-01-01T00:00:00.000Z" } };
 
@@ -113,4 +121,14 @@ test("premium that expires while the store is unreachable falls back to free", a
   services.clock.advance(30 * DAY_MS);
   await enterForeground(services);
   expect(screen.getByText("2 free reports left")).toBeVisible();
+});
+
+test("no count of free reports is shown while the stored reports are unreadable", async () => {
+  const { services } = await renderApp(ENDED_TRIAL);
+  services.keyValueStore.items.set(getDocumentKey("reports"), "{");
+  await restartApp(services);
+  await openTab("Records");
+
+  expect(screen.getByText(/could not open: reports/)).toBeVisible();
+  expect(screen.queryByText(/free reports left/)).toBeNull();
 });

@@ -8,8 +8,9 @@ import { PaywallFooter } from "@/lib/features/billing/PaywallFooter";
 import { PlanChoices } from "@/lib/features/billing/PlanChoices";
 import { PlanStatusCard } from "@/lib/features/billing/PlanStatusCard";
 import { usePaywall } from "@/lib/features/billing/usePaywall";
-import { useReportQuota } from "@/lib/features/billing/useReportQuota";
+import { useIsQuotaReadable, useReportQuota } from "@/lib/features/billing/useReportQuota";
 import { useTimeZone } from "@/lib/features/shell/storeHooks";
+import { UnreadableDataNotice } from "@/lib/features/shell/UnreadableDataNotice";
 import { useAction } from "@/lib/features/shell/useAction";
 import { useServices } from "@/lib/features/shell/useServices";
 import { useTranslate } from "@/lib/i18n/useTranslate";
@@ -23,6 +24,7 @@ export function PaywallScreen({ navigation }: StackScreenProps<"Paywall">): Reac
   const { links } = useServices();
   const timeZone = useTimeZone();
   const quota = useReportQuota();
+  const isQuotaReadable = useIsQuotaReadable();
   const paywall = usePaywall(() => {
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -36,7 +38,11 @@ export function PaywallScreen({ navigation }: StackScreenProps<"Paywall">): Reac
       title={t("billing.title")}
       footer={isPremium ? null : <PaywallFooter paywall={paywall} />}
     >
-      <PlanStatusCard model={buildPlanStatusModel(quota, timeZone, t)} />
+      {isQuotaReadable ? (
+        <PlanStatusCard model={buildPlanStatusModel(quota, timeZone, t)} />
+      ) : (
+        <UnreadableDataNotice />
+      )}
       {!isPremium && (
         <>
           <SectionHeader title={t("billing.plansTitle")} />

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { getReportQuota, type ReportQuota } from "@/lib/domain/entitlement/getReportQuota";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 
-import { useDocument, useNow, useTimeZone } from "../shell/storeHooks";
+import { useDocument, useIsDocumentUnreadable, useNow, useTimeZone } from "../shell/storeHooks";
 import { describeReportQuota } from "./describeReportQuota";
 
 export function useReportQuota(): ReportQuota {
@@ -15,6 +15,15 @@ export function useReportQuota(): ReportQuota {
     () => getReportQuota({ trial, premiumGrant, reports, now }),
     [trial, premiumGrant, reports, now],
   );
+}
+
+/** While this is false, the quota is derived from default values and must not be shown. */
+export function useIsQuotaReadable(): boolean {
+  return ![
+    useIsDocumentUnreadable("trial"),
+    useIsDocumentUnreadable("premiumGrant"),
+    useIsDocumentUnreadable("reports"),
+  ].includes(true);
 }
 
 /** One line, such as `2 free reports left`. */

@@ -9,7 +9,7 @@ import { ListRow } from "@/lib/ui/ListRow";
 import { Text } from "@/lib/ui/Text";
 
 import { describeAppointment, describeCountdown } from "../appointments/describeAppointment";
-import { useReportQuotaDescription } from "../billing/useReportQuota";
+import { useIsQuotaReadable, useReportQuotaDescription } from "../billing/useReportQuota";
 import { useDocument, useIsDocumentUnreadable, useToday } from "../shell/storeHooks";
 import { useTimeFormatter } from "../shell/useTimeFormatter";
 
@@ -29,12 +29,12 @@ export function NextVisitCard({
   const formatTime = useTimeFormatter();
   const appointments = useDocument("appointments");
   const areAppointmentsReadable = !useIsDocumentUnreadable("appointments");
-  const areReportsReadable = !useIsDocumentUnreadable("reports");
+  const isQuotaReadable = useIsQuotaReadable();
   const quotaDescription = useReportQuotaDescription();
   const next = findNextAppointment(appointments, today);
   const captionParts = [
     findLastVisit(appointments, today) && t("records.sinceLastVisit"),
-    areReportsReadable && quotaDescription,
+    isQuotaReadable && quotaDescription,
   ];
 
   return (

@@ -38,9 +38,6 @@ export const recordScenes: Scene[] = [
       await capture("appointment");
       await app.pressButton("Edit");
       await capture("appointment-editor");
-      await app.pressButton("Back");
-      await app.pressButton("Create a report");
-      await app.waitForText(/last visit/i);
     },
   },
   {
