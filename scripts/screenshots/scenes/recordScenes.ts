@@ -38,6 +38,14 @@ export const recordScenes: Scene[] = [
       await capture("appointment");
       await app.pressButton("Edit");
       await capture("appointment-editor");
+      await app.pressButton("Back");
+      await app.pressButton("Create a report");
+      await app.pressButton("Create PDF");
+      await app.waitForText("Create another report");
+      await app.pressButton("Back");
+      await app.pressButton("Back");
+      await app.pressRole("radio", "Show: Reports");
+      await capture("reports");
     },
   },
   {
