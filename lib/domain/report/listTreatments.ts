@@ -3,10 +3,10 @@ import {
   type Medication,
   type MedicationPhase,
 } from "@/lib/contracts/medication";
-import type { LocalDate } from "@/lib/time/localDate";
+import { countDaysBetween, type LocalDate } from "@/lib/time/localDate";
 
 import { calculateAdherence, type Adherence } from "../doses/calculateAdherence";
-import { isRecorded, type Dose } from "../doses/Dose";
+import { isRecorded, MAX_EARLY_DAY_COUNT, type Dose } from "../doses/Dose";
 import { findCurrentPhase } from "../doses/findPhase";
 import { findTaperProgress, type TaperProgress } from "../doses/findTaperProgress";
 import { getMedicationStatus } from "../doses/getMedicationStatus";
@@ -40,14 +40,21 @@ const NEXT_DOSE_CANDIDATE_COUNT = 3;
 function getStatus(
   medication: Medication,
   course: Course | undefined,
+  lastTakenDate: LocalDate | undefined,
   { range, today }: ReportSource,
 ): TreatmentStatus {
   if (range.endDate < today) {
     return course && (course.endDate ?? range.endDate) >= range.endDate ? "current" : "ended";
   }
   const status = getMedicationStatus(medication, today);
-  if (status === "current") return course && course.startDate > today ? "planned" : "current";
-  return status === "paused" ? "paused" : "ended";
+  if (status !== "current") return status === "paused" ? "paused" : "ended";
+  if (!course || course.startDate <= today) return "current";
+  // An interval dose can be taken before its schedule starts.
+  const isUnderWay =
+    course.phases[0]?.scheduleType === "interval" &&
+    lastTakenDate !== undefined &&
+    countDaysBetween(lastTakenDate, course.startDate) <= MAX_EARLY_DAY_COUNT;
+  return isUnderWay ? "current" : "planned";
 }
 
 function findNextDoseDate(medication: Medication, source: ReportSource): LocalDate | undefined {
@@ -67,9 +74,11 @@ function buildTreatment(medication: Medication, source: ReportSource): Treatment
   const latestCourse = courses.findLast(({ startDate }) => startDate <= range.endDate);
   const hasLatestEnded = !latestCourse || (latestCourse.endDate ?? today) < today;
   const course = (range.endDate === today && hasLatestEnded && plannedCourse) || latestCourse;
-  const status = getStatus(medication, course, source);
   const doses = listDoses([medication], doseEvents, { ...range, now, timeZone });
-  const sourceRange = { startDate: doseEvents[0]?.date ?? today, endDate: range.endDate };
+  const lastTakenDate = listTakenDates([medication], doseEvents).findLast(
+    (date) => date <= range.endDate,
+  );
+  const status = getStatus(medication, course, lastTakenDate, source);
   return {
     medication,
     status,
@@ -78,7 +87,7 @@ function buildTreatment(medication: Medication, source: ReportSource): Treatment
     taper: status === "current" ? findTaperProgress(medication, range.endDate) : null,
     doses,
     adherence: calculateAdherence(doses),
-    lastTakenDate: listTakenDates([medication], doseEvents, sourceRange).at(-1),
+    lastTakenDate,
     nextDoseDate: findNextDoseDate(medication, source),
   };
 }

@@ -6,7 +6,8 @@ import { useToday } from "@/lib/features/shell/storeHooks";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Card } from "@/lib/ui/Card";
 import { Chip } from "@/lib/ui/Chip";
-import { Column, Row } from "@/lib/ui/Layout";
+import { ChipGroup } from "@/lib/ui/ChipGroup";
+import { Column } from "@/lib/ui/Layout";
 import { Text } from "@/lib/ui/Text";
 
 import type { ReportOptions } from "./useReportOptions";
@@ -25,7 +26,7 @@ export function ReportPeriodCard({ options }: { options: ReportOptions }): React
         <Text variant="heading" role="heading">
           {t("report.builder.period")}
         </Text>
-        <Row role="radiogroup" isWrapping gap={0} style={{ columnGap: 8 }}>
+        <ChipGroup>
           {presets.map((candidate) => (
             <Chip
               key={candidate}
@@ -35,7 +36,7 @@ export function ReportPeriodCard({ options }: { options: ReportOptions }): React
               onPress={() => selectPreset(candidate)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Column>
       {preset === "custom" && (
         <>

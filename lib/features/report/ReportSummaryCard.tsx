@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import type { ReportRequest } from "@/lib/domain/report/ReportSource";
 import { RangePlaceholder } from "@/lib/features/shell/RangePlaceholder";
@@ -18,10 +18,13 @@ import { listKeyFigures, type KeyFigure } from "./listKeyFigures";
 import { useReportSummary } from "./useReportSummary";
 
 const CHART_HEIGHT = 48;
+/** At a larger font size two tiles no longer fit in a row, and they stack. */
+const MIN_TILE_WIDTH = 110;
 
 function KeyFigureTile({ label, value, qualifier, detail }: KeyFigure): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Column gap={0} accessible style={styles.figure}>
+    <Column gap={0} accessible style={[styles.figure, { flexBasis }]}>
       <Text variant="caption" color="secondary">
         {label}
       </Text>
@@ -105,7 +108,7 @@ export function ReportSummaryCard({ request }: { request: ReportRequest }): Reac
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: "45%" },
+  figure: { flexGrow: 1, minWidth: "45%" },
   // About the height of the loaded card, so that the switches beneath it do not jump.
   loadingCard: { minHeight: 310 },
 });

@@ -28,7 +28,7 @@ function compareWeeks(model: ReportSummary, field: ComparedField, label: string)
   return {
     label,
     value: formatMean(recent.mean),
-    qualifier: hasGaps ? describeRecordedDays(recent, t) : undefined,
+    qualifier: hasGaps ? `(${describeRecordedDays(recent, t)})` : undefined,
     detail: t("report.pdf.figures.previous", {
       count: COMPARED_DAY_COUNT,
       value: formatMean(previous.mean),
@@ -57,7 +57,7 @@ function countSteroidDays({ source, t, formatDate }: ReportSummary): KeyFigure {
     value: String(use.dayCount),
     detail: use.lastDate
       ? t("report.pdf.figures.courses", { count: use.courseCount, date: formatDate(use.lastDate) })
-      : t("report.pdf.figures.noneRecorded"),
+      : t("report.pdf.figures.noDoses"),
   };
 }
 

@@ -22,8 +22,8 @@ export const report = {
     },
     emptyTitle: "Nothing was logged in this period",
     emptyMessage: "The report would have no scores. Choose a longer period, or check in first.",
-    warningDays_one: "Page one lists the warning signs from {{count}} day.",
-    warningDays_other: "Page one lists the warning signs from {{count}} days.",
+    warningDays_one: "Includes {{count}} day with a warning sign.",
+    warningDays_other: "Includes {{count}} days with warning signs.",
     sectionsTitle: "Also include",
     create: "Create PDF",
     progress: { collecting: "Collecting entries…", printing: "Laying out the pages…" },
@@ -31,7 +31,7 @@ export const report = {
       unreadable:
         "Some entries that this report needs can’t be read, so it was not created. Try another period, or fewer sections.",
       failed:
-        "The PDF could not be created, and no free report was used. Check that your phone has free space, then try again.",
+        "The PDF could not be created, so it doesn’t count as a report. Check that your phone has free space, then try again.",
     },
   },
   sections: {
@@ -50,7 +50,8 @@ export const report = {
     title: "Report",
     heading: "Your report is ready",
     heading_caregiver: "The report is ready",
-    message: "{{range}}. It stays in Records, so you can share it again at any time.",
+    message: "{{range}}\nIt stays in Records to share again.",
+    inBackground: "The report is ready. It is under Reports, in Records.",
     open: "Open PDF",
     createAnother: "Create another report",
   },

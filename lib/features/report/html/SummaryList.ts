@@ -1,6 +1,5 @@
-import type { Translate } from "@/lib/i18n/translate";
+import { calculateSum } from "@/lib/domain/statistics/descriptiveStatistics";
 
-import { html, type Html } from "./html";
 import {
   CELL_PADDING,
   CONTENT_WIDTH,
@@ -9,7 +8,7 @@ import {
   HEADING_HEIGHT,
   LINE_HEIGHT,
 } from "./pageLayout";
-import { renderHeading, renderMuted, renderName, renderTable, type Column } from "./renderTable";
+import type { Column } from "./renderTable";
 
 /** Printed in this order. A cell is data, not markup, so that its height can be estimated. */
 export type SummaryCell = { strong?: string; text?: string; muted?: string };
@@ -21,10 +20,21 @@ export type SummaryList = {
   rows: SummaryCell[][];
 };
 
+/** The lists of page one. A list is absent when its section is not selected. */
+export type SummaryLists<List = SummaryList> = {
+  treatment: List | undefined;
+  /** Stands beside `warnings`. */
+  labs: List | undefined;
+  warnings: List;
+  questions: List | undefined;
+};
+
 /** The first `visibleCount` rows are on page one, and the rest start on page 2. */
 export type FittedList = SummaryList & { visibleCount: number };
 
 const ROW_SPACING = 2 * CELL_PADDING.vertical + 1;
+/** Every list gets up to each of these row counts before any list gets more. */
+const ROW_COUNT_STEPS = [1, 2, 3, 6, Infinity];
 
 function estimateRowHeight(row: SummaryCell[], columns: Column[], width: number): number {
   const cellHeights = row.map(({ strong, text, muted }, index) => {
@@ -34,71 +44,66 @@ function estimateRowHeight(row: SummaryCell[], columns: Column[], width: number)
   return Math.max(...cellHeights) + ROW_SPACING;
 }
 
-function estimateListHeight(list: FittedList, width: number): number {
+function estimateListHeight(list: FittedList | undefined, width = CONTENT_WIDTH): number {
+  if (!list) return 0;
   const { columns, rows, visibleCount } = list;
-  const singleLineHeight = LINE_HEIGHT + ROW_SPACING;
   const hasHeader = visibleCount > 0 && columns.some(({ label }) => label !== undefined);
   const hasClosingLine = rows.length === 0 || visibleCount < rows.length;
-  return rows
+  const singleLineCount = Number(hasHeader) + Number(hasClosingLine);
+  const rowHeights = rows
     .slice(0, visibleCount)
-    .reduce(
-      (height, row) => height + estimateRowHeight(row, columns, width),
-      HEADING_HEIGHT + (Number(hasHeader) + Number(hasClosingLine)) * singleLineHeight,
-    );
+    .map((row) => estimateRowHeight(row, columns, width));
+  return HEADING_HEIGHT + singleLineCount * (LINE_HEIGHT + ROW_SPACING) + calculateSum(rowHeights);
 }
 
-/**
- * Gives each list one more row in turn, until `maxHeight` is used. Each element of `bands` holds
- * one list, or two that stand side by side.
- */
-export function fitLists(bands: readonly SummaryList[][], maxHeight: number): FittedList[][] {
-  const fittedBands = bands.map((band) => band.map((list) => ({ ...list, visibleCount: 0 })));
-  const estimateBandHeight = (band: FittedList[]): number =>
-    Math.max(
-      0,
-      ...band.map((list) => estimateListHeight(list, band.length > 1 ? HALF_WIDTH : CONTENT_WIDTH)),
-    );
-
-  function tryAddRow(list: FittedList): boolean {
-    if (list.visibleCount === list.rows.length) return false;
-    list.visibleCount += 1;
-    const height = fittedBands.reduce((sum, band) => sum + estimateBandHeight(band), 0);
-    if (height > maxHeight) list.visibleCount -= 1;
-    return height <= maxHeight;
-  }
-
-  let growingLists = fittedBands.flat();
-  while (growingLists.length > 0) growingLists = growingLists.filter(tryAddRow);
-  return fittedBands;
-}
-
-function renderCell({ strong, text, muted }: SummaryCell): Html {
-  return html`${strong && renderName(strong)} ${text && html`<bdi>${text}</bdi>`}
-  ${muted && renderMuted(muted)}`;
-}
-
-function renderRows(columns: Column[], rows: SummaryCell[][]): Html {
-  return renderTable(
-    columns,
-    rows.map((row) => row.map(renderCell)),
+function estimateTotalHeight(lists: SummaryLists<FittedList>): number {
+  const { treatment, labs, warnings, questions } = lists;
+  const width = labs ? HALF_WIDTH : CONTENT_WIDTH;
+  return (
+    estimateListHeight(treatment) +
+    Math.max(estimateListHeight(labs, width), estimateListHeight(warnings, width)) +
+    estimateListHeight(questions)
   );
 }
 
-export function renderVisibleRows(list: FittedList, t: Translate): Html {
-  const { title, emptyText, columns, rows, visibleCount } = list;
-  const count = rows.length - visibleCount;
-  const closingLine = count > 0 ? t("report.pdf.more", { count }) : rows.length === 0 && emptyText;
-  return html`<section>
-    ${renderHeading(title)} ${visibleCount > 0 && renderRows(columns, rows.slice(0, visibleCount))}
-    ${closingLine && html`<p class="more muted">${closingLine}</p>`}
-  </section>`;
+/** The order in which lists get space. Warning signs are last because they have no upper bound. */
+function listByPriority(lists: SummaryLists<FittedList>): FittedList[] {
+  const { treatment, questions, labs, warnings } = lists;
+  return [treatment, questions, labs, warnings].filter((list) => list !== undefined);
 }
 
-export function renderRemainingRows(list: FittedList, t: Translate): Html | null {
-  const { title, columns, rows, visibleCount } = list;
-  if (visibleCount === rows.length) return null;
-  return html`<section>
-    ${renderHeading(t("report.pdf.continued", { title }))}
-    ${renderRows(columns, rows.slice(visibleCount))}
-  </section>`;
+/** Decides how many rows of each list fit into `maxHeight`. */
+export function fitLists(lists: SummaryLists, maxHeight: number): SummaryLists<FittedList> {
+  const hideRows = (list: SummaryList): FittedList => ({ ...list, visibleCount: 0 });
+  const fittedLists = {
+    treatment: lists.treatment && hideRows(lists.treatment),
+    labs: lists.labs && hideRows(lists.labs),
+    warnings: hideRows(lists.warnings),
+    questions: lists.questions && hideRows(lists.questions),
+  };
+  for (const maxRowCount of ROW_COUNT_STEPS) {
+    for (const list of listByPriority(fittedLists)) {
+      while (list.visibleCount < Math.min(maxRowCount, list.rows.length)) {
+        list.visibleCount += 1;
+        if (estimateTotalHeight(fittedLists) <= maxHeight) continue;
+        list.visibleCount -= 1;
+        break;
+      }
+    }
+  }
+  return fittedLists;
+}
+
+/** The rows that are not on page one, as lists of their own. */
+export function listRemainders(lists: SummaryLists<FittedList>): FittedList[] {
+  return listByPriority(lists)
+    .map((list) => {
+      const rows = list.rows.slice(list.visibleCount);
+      return { ...list, rows, visibleCount: rows.length };
+    })
+    .filter(({ rows }) => rows.length > 0);
+}
+
+export function estimateStackedHeight(lists: readonly FittedList[]): number {
+  return calculateSum(lists.map((list) => estimateListHeight(list)));
 }

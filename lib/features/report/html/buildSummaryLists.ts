@@ -4,13 +4,15 @@ import { listLabSeries, type LabResult } from "@/lib/domain/labs/listLabResults"
 import type { Treatment } from "@/lib/domain/report/listTreatments";
 import { hasSection } from "@/lib/domain/report/ReportSource";
 import { formatLabNumber, getLabTestName } from "@/lib/features/records/formatLabValue";
-import { MISSING_VALUE } from "@/lib/i18n/format";
+import { formatFullDate, MISSING_VALUE } from "@/lib/i18n/format";
 import { countDays, type LocalDate } from "@/lib/time/localDate";
 
 import type { ReportModel } from "../buildReportModel";
 import { describeDates } from "../describeFigures";
 import { describePhase } from "./renderMedications";
-import type { SummaryCell, SummaryList } from "./SummaryList";
+import type { SummaryCell, SummaryList, SummaryLists } from "./SummaryList";
+
+const NO_BREAK_SPACE = "\u00A0";
 
 function describeDose({ phase, taper }: Treatment, { t }: ReportModel): string {
   if (!phase) return MISSING_VALUE;
@@ -29,7 +31,8 @@ function describeDosesTaken({ adherence, doses }: Treatment, { t }: ReportModel)
   return count > 0 ? t("report.pdf.treatment.asNeeded", { count }) : MISSING_VALUE;
 }
 
-function describeStatus(treatment: Treatment, { t, formatDate }: ReportModel): SummaryCell {
+function describeStatus(treatment: Treatment, model: ReportModel): SummaryCell {
+  const { t, formatDate, formatRecentDate } = model;
   const { status, phase, course, lastTakenDate, nextDoseDate } = treatment;
   const describe = (key: "starts" | "ends" | "ended" | "last", date?: LocalDate): string =>
     date ? t(`report.pdf.treatment.${key}`, { date: formatDate(date) }) : "";
@@ -41,29 +44,29 @@ function describeStatus(treatment: Treatment, { t, formatDate }: ReportModel): S
   }
   if (phase?.scheduleType === "daily") return { text: describe("ends", course?.endDate) };
   if (!nextDoseDate) return { text: describe("last", lastTakenDate) };
-  const lastDay = lastTakenDate ? formatDate(lastTakenDate) : MISSING_VALUE;
-  return { text: `${lastDay} / ${formatDate(nextDoseDate)}` };
+  const lastDay = lastTakenDate ? formatRecentDate(lastTakenDate) : MISSING_VALUE;
+  return { text: `${lastDay} / ${formatRecentDate(nextDoseDate)}` };
 }
 
 function buildTreatmentList(model: ReportModel): SummaryList {
-  const { source, treatments, t, formatDate } = model;
+  const { source, treatments, t } = model;
   const hasAdherence = hasSection(source, "adherence");
   return {
     title: t("report.pdf.treatment.title"),
     emptyText: t("report.pdf.treatment.empty"),
     columns: [
-      { label: t("report.pdf.treatment.medicine"), share: hasAdherence ? 19 : 30 },
-      { label: t("report.pdf.treatment.dose"), share: hasAdherence ? 28 : 35 },
+      { label: t("report.pdf.treatment.medicine"), share: hasAdherence ? 20 : 32 },
+      { label: t("report.pdf.treatment.dose"), share: hasAdherence ? 29 : 36 },
       { label: t("report.pdf.treatment.since"), share: 13 },
-      ...(hasAdherence ? [{ label: t("report.pdf.treatment.taken"), share: 18 }] : []),
-      { label: t("report.pdf.treatment.status"), share: 22 },
+      ...(hasAdherence ? [{ label: t("report.pdf.treatment.taken"), share: 19 }] : []),
+      { label: t("report.pdf.treatment.status"), share: 19 },
     ],
     rows: treatments.map((treatment) => {
       const { medication, course, status } = treatment;
       return [
         { strong: medication.name },
         { text: describeDose(treatment, model) },
-        { text: course && status !== "planned" ? formatDate(course.startDate) : MISSING_VALUE },
+        { text: course && status !== "planned" ? formatFullDate(course.startDate) : MISSING_VALUE },
         ...(hasAdherence ? [{ text: describeDosesTaken(treatment, model) }] : []),
         describeStatus(treatment, model),
       ];
@@ -72,33 +75,35 @@ function buildTreatmentList(model: ReportModel): SummaryList {
 }
 
 /** The latest result may be older than the range, because it is still the one a doctor asks for. */
-function buildLabList({ source, t, formatDate }: ReportModel): SummaryList {
+function buildLabList({ source, t, formatRecentDate }: ReportModel): SummaryList {
   const labReports = source.labReports.filter(({ date }) => date <= source.range.endDate);
+  const describeDate = ({ date }: LabResult): string =>
+    `(${formatRecentDate(date).replaceAll(" ", NO_BREAK_SPACE)})`;
   const describePrevious = (result: LabResult | undefined): SummaryCell =>
     result
-      ? { text: formatLabNumber(result), muted: formatDate(result.date) }
+      ? { text: formatLabNumber(result), muted: describeDate(result) }
       : { text: MISSING_VALUE };
   return {
     title: t("report.pdf.labs.title"),
     emptyText: t("report.pdf.labs.empty"),
     columns: [
-      { label: t("report.pdf.labs.test"), share: 43 },
+      { label: t("report.pdf.labs.test"), share: 42 },
       { label: t("report.pdf.labs.latest"), share: 29 },
-      { label: t("report.pdf.labs.previous"), share: 28 },
+      { label: t("report.pdf.labs.previous"), share: 29 },
     ],
     rows: listLabSeries(labReports).map(({ test, results, latest }) => [
       { text: getLabTestName(test, t), muted: getCanonicalUnit(test) },
-      { strong: formatLabNumber(latest), muted: formatDate(latest.date) },
+      { strong: formatLabNumber(latest), muted: describeDate(latest) },
       describePrevious(results.at(-2)),
     ]),
   };
 }
 
 function buildWarningList(model: ReportModel): SummaryList {
-  const { warningEpisodes, t } = model;
+  const { warningEpisodes, loggedDays, t } = model;
   return {
     title: t("report.pdf.warnings.title"),
-    emptyText: t("report.pdf.warnings.empty"),
+    emptyText: t(loggedDays.length > 0 ? "report.pdf.warnings.empty" : "report.pdf.noEntries"),
     columns: [
       { label: t("report.pdf.date"), share: 39 },
       { label: t("report.pdf.warnings.entry"), share: 61 },
@@ -113,24 +118,22 @@ function buildWarningList(model: ReportModel): SummaryList {
   };
 }
 
-function buildQuestionLists({ source, t, formatDate }: ReportModel): SummaryList[] {
+function buildQuestionList({ source, t, formatDate }: ReportModel): SummaryList | undefined {
   const appointment = findNextAppointment(source.appointments, source.today);
-  if (!appointment || appointment.questions.length === 0) return [];
-  return [
-    {
-      title: t("report.pdf.questions.title", { date: formatDate(appointment.date) }),
-      columns: [{ share: 4 }, { share: 96 }],
-      rows: appointment.questions.map((text, index) => [{ muted: `${index + 1}.` }, { text }]),
-    },
-  ];
+  if (!appointment || appointment.questions.length === 0) return undefined;
+  return {
+    title: t("report.pdf.questions.title", { date: formatDate(appointment.date) }),
+    columns: [{ share: 4 }, { share: 96 }],
+    rows: appointment.questions.map((text, index) => [{ muted: `${index + 1}.` }, { text }]),
+  };
 }
 
-/** The lists of page one from top to bottom. An inner array holds lists that stand side by side. */
-export function buildSummaryLists(model: ReportModel): SummaryList[][] {
+export function buildSummaryLists(model: ReportModel): SummaryLists {
   const { source } = model;
-  return [
-    hasSection(source, "medications") ? [buildTreatmentList(model)] : [],
-    [...(hasSection(source, "labs") ? [buildLabList(model)] : []), buildWarningList(model)],
-    hasSection(source, "questions") ? buildQuestionLists(model) : [],
-  ];
+  return {
+    treatment: hasSection(source, "medications") ? buildTreatmentList(model) : undefined,
+    labs: hasSection(source, "labs") ? buildLabList(model) : undefined,
+    warnings: buildWarningList(model),
+    questions: hasSection(source, "questions") ? buildQuestionList(model) : undefined,
+  };
 }

@@ -15,20 +15,22 @@ export const CELL_PADDING = { vertical: 3, right: 8 };
 
 const PIXELS_PER_POINT = 96 / 72;
 
-/** Upper bounds for semibold Inter, which is wider than Roboto, in em. */
+/** The advance widths of semibold Inter, which is wider than Roboto, in em. */
 const CHARACTER_WIDTHS: [pattern: RegExp, widthEm: number][] = [
-  [/[ .,:;/()'’|!ijlI·]/, 0.36],
-  [/[frt]/, 0.44],
-  [/[a-ln-vx-z]/, 0.62],
-  [/[\d<>–µ]/, 0.66],
-  [/[A-LN-VX-Z]/, 0.76],
+  [/[ \u00A0.,:;'’!ijlI·]/, 0.3],
+  [/[frt1/()]/, 0.41],
+  [/[acekszvxyJ]/, 0.58],
+  [/[bdghnopquEFL]/, 0.62],
+  [/[\d<>–µBPRSTZ]/, 0.66],
+  [/[ACDGHKNOQUVXY]/, 0.77],
+  [/[mw%]/, 0.92],
 ];
 const WIDE_CHARACTER_WIDTH_EM = 1.05;
 /** A character outside the Basic Multilingual Plane is usually an emoji. */
 const EMOJI_WIDTH_EM = 1.3;
 
 export function getSideMargin(paperSize: PaperSize): number {
-  return (paperSize.width * PIXELS_PER_POINT - CONTENT_WIDTH) / 2;
+  return Math.floor((paperSize.width * PIXELS_PER_POINT - CONTENT_WIDTH) / 2);
 }
 
 export function getContentHeight(paperSize: PaperSize): number {

@@ -20,25 +20,26 @@ import {
 } from "./renderTable";
 
 function listColumns({ scoreType, t }: ReportModel): Column[] {
-  const isHbi = scoreType === "HBI";
   return [
     { label: t("report.pdf.date"), share: 14 },
-    { label: scoreType, share: 13 },
+    { label: scoreType, share: 11.5 },
     { label: t("report.pdf.dailyLog.wellbeing"), share: 9 },
-    { label: t("report.pdf.dailyLog.pain"), share: 9 },
-    { label: t("report.pdf.dailyLog.stools"), share: 6.5 },
-    { label: t(`report.pdf.dailyLog.${isHbi ? "liquidStools" : "nightStools"}`), share: 6.5 },
-    { label: t("report.pdf.dailyLog.urgency"), share: 11.5 },
-    { label: t("report.pdf.dailyLog.blood"), share: 11.5 },
-    ...(isHbi ? [{ label: t("report.pdf.dailyLog.mass"), share: 12.5 }] : []),
-    { label: t("report.pdf.dailyLog.energy"), share: 6.5 },
+    { label: t("report.pdf.dailyLog.pain"), share: 8.5 },
+    { label: t("report.pdf.dailyLog.stools"), share: 6 },
+    { label: t("report.pdf.dailyLog.liquidStools"), share: 6 },
+    { label: t("report.pdf.dailyLog.nightStools"), share: 5.5 },
+    { label: t("report.pdf.dailyLog.urgency"), share: 10.5 },
+    { label: t("report.pdf.dailyLog.blood"), share: 11 },
+    ...(scoreType === "HBI" ? [{ label: t("report.pdf.dailyLog.mass"), share: 12 }] : []),
+    { label: t("report.pdf.dailyLog.energy"), share: 6 },
   ];
 }
 
-/** The lowest level is gray, so that symptoms stand out in a long table. */
+/** Level 0 is gray and levels from 2 are bold, so that bad days stand out in a long table. */
 function renderLevel(answer: LeveledAnswer, level: number, { t }: ReportModel): HtmlContent {
   const text = describeLevel(answer, level, t);
-  return level === 0 ? renderMuted(text) : html`<b>${text}</b>`;
+  if (level === 0) return renderMuted(text);
+  return level === 1 ? text : html`<b>${text}</b>`;
 }
 
 function renderScore(checkIn: CheckIn, { scoreType, t }: ReportModel): Html {
@@ -58,18 +59,17 @@ function renderMass({ abdominalMass }: CheckIn, model: ReportModel): HtmlContent
 function listCells({ date, checkIn, stoolLog }: LoggedDay, model: ReportModel): HtmlContent[] {
   const { scoreType, t, formatDate } = model;
   const stools = checkIn ?? stoolLog;
-  const isHbi = scoreType === "HBI";
-  const hasIndexCount = !checkIn || checkIn.scoreType === scoreType;
   const cells = [
     `${formatWeekday(date).slice(0, 3)} ${formatDate(date)}`,
     checkIn ? renderScore(checkIn, model) : renderMuted(t("report.pdf.dailyLog.stoolLogOnly")),
     checkIn && renderLevel("wellbeing", checkIn.wellbeing, model),
     checkIn && renderLevel("pain", checkIn.pain, model),
     stools?.stools,
-    hasIndexCount ? stools?.[isHbi ? "liquidStools" : "nightStools"] : undefined,
+    stools?.liquidStools,
+    stools?.nightStools,
     stools && renderLevel("urgency", stools.urgency, model),
     stools && renderLevel("blood", stools.blood, model),
-    ...(isHbi ? [checkIn && renderMass(checkIn, model)] : []),
+    ...(scoreType === "HBI" ? [checkIn && renderMass(checkIn, model)] : []),
     checkIn?.energy,
   ];
   return cells.map((cell) => cell ?? renderMuted(MISSING_VALUE));
@@ -89,10 +89,14 @@ function listRemarks(day: LoggedDay, { source, t }: ReportModel): HtmlContent[] 
   if (!checkIn) return remarks;
   remarks.push(...listFindings(checkIn).map((finding) => t(`report.pdf.findings.${finding}`)));
   if (stoolLog && (stoolLog.stools > checkIn.stools || stoolLog.blood > checkIn.blood)) {
-    const blood = describeLevel("blood", stoolLog.blood, t);
-    remarks.push(t("report.pdf.dailyLog.stoolLog", { count: stoolLog.stools, blood }));
+    const values = { count: stoolLog.stools, blood: describeLevel("blood", stoolLog.blood, t) };
+    remarks.push(
+      t(`report.pdf.dailyLog.${stoolLog.blood > 0 ? "bloodyStoolLog" : "stoolLog"}`, values),
+    );
   }
-  if (checkIn.note && hasSection(source, "notes")) remarks.push(renderNote(checkIn.note));
+  if (checkIn.note && hasSection(source, "notes")) {
+    remarks.push([renderMuted(t("report.pdf.dailyLog.noteLabel")), " ", renderNote(checkIn.note)]);
+  }
   return remarks;
 }
 

@@ -33,11 +33,12 @@ import { renderHeading } from "./renderTable";
 export type MeasuredHtml = { content: Html; height: number };
 
 const BAND_LABEL_WIDTH = 116;
-const PLOT = { left: 22, top: 14, width: CONTENT_WIDTH - 22 - BAND_LABEL_WIDTH, height: 132 };
+const PLOT = { left: 22, top: 14, width: CONTENT_WIDTH - 22 - BAND_LABEL_WIDTH, height: 146 };
 const PLOT_BOTTOM = PLOT.top + PLOT.height;
 const MARKER_SIZE = 7;
 const MARKER_ROW_HEIGHT = 13;
 const MIN_LABEL_DISTANCE = 12;
+const MIN_TICK_DISTANCE = 9;
 const MIN_AXIS_MAX = 10;
 const MAX_DOTTED_DAY_COUNT = 31;
 /** Beyond this many days, the daily line is too dense to read without a mean over it. */
@@ -67,7 +68,7 @@ function renderBands(model: ReportModel, axis: ValueAxis, { scaleY }: LineGeomet
     const shade = `M${PLOT.left} ${top}h${PLOT.width}V${bottom}H${PLOT.left}z`;
     return [
       html`<path d="${shade}" fill="${PRINT_COLORS.bands[index]}" />`,
-      renderTick(String(minScore), bottom, PLOT),
+      renderTick(bottom - top >= MIN_TICK_DISTANCE ? String(minScore) : "", bottom, PLOT),
       renderText(label, { x: PLOT.left + PLOT.width + 8, y: previousLabelY + TEXT_CENTER_OFFSET }),
     ];
   });

@@ -22,7 +22,7 @@ export type SeriesChart = {
   formatTick?: (value: number) => string;
 };
 
-const PLOT = { left: 36, top: 8, width: HALF_WIDTH - 36, height: 60 };
+const PLOT = { left: 42, top: 9, width: HALF_WIDTH - 42, height: 60 };
 const CHART_HEIGHT = PLOT.top + PLOT.height + 18;
 const MAX_DAILY_DAY_COUNT = 120;
 const MAX_WEEKLY_DAY_COUNT = 800;

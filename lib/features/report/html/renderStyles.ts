@@ -16,12 +16,12 @@ import {
 export type MarginText = { header: string; footer: string; page: string; pageOf: string };
 
 /** The system's fonts supply every script that these lack. */
-const FONT_FAMILY = "Inter, Roboto, sans-serif";
+const FONT_FAMILY = "Inter, Roboto, Arial, sans-serif";
 
 const CONTENT_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { background: ${COLORS.paper}; -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: ${FONT_SIZE}px/${LINE_HEIGHT}px ${FONT_FAMILY}; color: ${COLORS.text}; overflow-wrap: break-word; }
+body { font: ${FONT_SIZE}px/${LINE_HEIGHT}px ${FONT_FAMILY}; color: ${COLORS.text}; overflow-wrap: break-word; text-rendering: geometricPrecision; }
 b { font-weight: 600; }
 .muted { color: ${COLORS.secondaryText}; font-weight: 400; }
 .critical { color: ${COLORS.critical}; font-weight: 600; }
@@ -40,9 +40,9 @@ h2 { display: flex; justify-content: space-between; align-items: baseline; white
 h2 .muted { font-size: 10.5px; }
 h3 { padding-top: 6px; font-size: ${FONT_SIZE}px; font-weight: 600; }
 
-.figures { display: flex; justify-content: space-between; padding-top: 12px; }
+.figures { display: flex; justify-content: space-between; padding: 12px 1px 0 0; }
 .figure { width: 24%; height: 78px; padding: 8px 10px; border: 1px solid ${COLORS.rule}; border-radius: 9px; font-size: 10.5px; white-space: nowrap; }
-.figure b { font-size: 22px; line-height: 28px; font-weight: 700; letter-spacing: -0.3px; }
+.figure b { margin-right: 3px; font-size: 22px; line-height: 28px; font-weight: 700; letter-spacing: -0.3px; }
 .disclaimer { margin-top: 14px; font-size: 9.5px; line-height: 13px; }
 
 table { width: 100%; table-layout: fixed; border-collapse: collapse; }
@@ -63,7 +63,7 @@ th { font-size: 10.5px; font-weight: 600; color: ${COLORS.secondaryText}; }
 .meter span { display: block; height: 100%; background: ${COLORS.accent}; }
 
 svg { display: block; width: 100%; overflow: visible; font-size: 10px; fill: ${COLORS.secondaryText}; }
-svg.key { display: inline; width: 12px; height: 9px; margin-left: 10px; }
+svg.key { display: inline; width: 12px; height: 9px; margin: 0 2px 0 10px; }
 .grid { stroke: ${COLORS.rule}; }
 .axis { stroke: ${COLORS.axis}; }
 .line { fill: none; stroke: ${COLORS.accent}; stroke-width: 1.8; stroke-linejoin: round; stroke-linecap: round; }

@@ -15,8 +15,9 @@ import {
 } from "./pageLayout";
 import { describeDoseCycle } from "./renderBetweenDoses";
 import { renderScoreChart, type MeasuredHtml } from "./renderScoreChart";
+import { renderSummaryList } from "./renderSummaryList";
 import { renderHeading, renderMuted, renderName } from "./renderTable";
-import { fitLists, renderRemainingRows, renderVisibleRows, type FittedList } from "./SummaryList";
+import { estimateStackedHeight, fitLists, listRemainders, type FittedList } from "./SummaryList";
 
 const NAME_WIDTH = 340;
 const TITLE_HEIGHT = 32;
@@ -76,31 +77,33 @@ function renderDoseCycleSentence(model: ReportModel): MeasuredHtml {
 export function renderSummaryPage(
   model: ReportModel,
   paperSize: PaperSize,
-): { page: Html; continuations: (Html | null)[] } {
+): { page: Html; continuations: Html[] } {
   const { t } = model;
   const header = renderHeader(model);
   const chart = renderScoreChart(model);
   const doseCycle = renderDoseCycleSentence(model);
+  const pageHeight = getContentHeight(paperSize);
   const fixedHeight =
     header.height + KEY_FIGURES_HEIGHT + chart.height + doseCycle.height + DISCLAIMER_HEIGHT;
-  const bands = fitLists(buildSummaryLists(model), getContentHeight(paperSize) - fixedHeight);
-  const renderBand = (lists: FittedList[]): Html =>
-    html`<div class="${lists.length > 1 && "columns"}">
-      ${lists.map((list) => renderVisibleRows(list, t))}
-    </div>`;
-  const [treatment, results, questions] = bands.map(renderBand);
-  const [treatmentLists = [], resultLists = [], questionLists = []] = bands;
+  const lists = fitLists(buildSummaryLists(model), pageHeight - fixedHeight);
+  const remainders = listRemainders(lists);
+  const extent = estimateStackedHeight(remainders) <= pageHeight ? "onePage" : "severalPages";
+  const renderList = (list: FittedList | undefined): Html | undefined =>
+    list && renderSummaryList(list, (count) => t(`report.pdf.more.${extent}`, { count }));
 
   return {
     page: html`<div>
       ${header.content}
       <div class="figures">${listKeyFigures(model).map(renderKeyFigure)}</div>
-      ${chart.content} ${treatment} ${results} ${doseCycle.content} ${questions}
+      ${chart.content} ${renderList(lists.treatment)}
+      <div class="${lists.labs && "columns"}">
+        ${renderList(lists.labs)} ${renderList(lists.warnings)}
+      </div>
+      ${doseCycle.content} ${renderList(lists.questions)}
       <p class="disclaimer muted">${t("report.pdf.disclaimer")}</p>
     </div>`,
-    // Warning signs can fill pages, so they come last and the other lists stay on page 2.
-    continuations: [...treatmentLists, ...questionLists, ...resultLists].map((list) =>
-      renderRemainingRows(list, t),
+    continuations: remainders.map((list) =>
+      renderSummaryList({ ...list, title: t("report.pdf.continued", { title: list.title }) }),
     ),
   };
 }

@@ -9,32 +9,31 @@ import { html, isolateText, type Html } from "./html";
 import { describeChartPeriod, renderChartGrid, renderSeriesChart } from "./renderSeriesChart";
 import { renderHeading, renderMuted } from "./renderTable";
 
-/** The value that each axis reaches at least, which is the top of the scale if there is one. */
-const AXIS_MAXIMUMS = {
-  stools: 4,
-  liquidStools: 4,
-  nightStools: 4,
-  pain: 3,
-  urgency: 3,
-  blood: 3,
-  wellbeing: 4,
-  energy: 10,
-};
+/** Each axis reaches at least `axisMax`, which is the top of the scale if the answer has one. */
+const ANSWER_CHARTS = [
+  { field: "stools", axisMax: 4 },
+  { field: "liquidStools", axisMax: 4 },
+  { field: "nightStools", axisMax: 4 },
+  { field: "urgency", axisMax: 3 },
+  { field: "blood", axisMax: 3 },
+  { field: "pain", axisMax: 3 },
+  { field: "wellbeing", axisMax: 4 },
+  { field: "energy", axisMax: 10 },
+] as const;
 const CUSTOM_SCALE_MAX = 10;
 
-function renderAnswerChart(field: keyof typeof AXIS_MAXIMUMS, model: ReportModel): Html {
-  const { source, checkIns, scoreType, t } = model;
-  // Each index asks for only one of these two counts.
-  const isIndexSpecific = field === "liquidStools" || field === "nightStools";
-  const series = buildDailySeries(source.range, checkIns, (checkIn) =>
-    isIndexSpecific && checkIn.scoreType !== scoreType ? null : checkIn[field],
-  );
+function renderAnswerChart(
+  { field, axisMax }: (typeof ANSWER_CHARTS)[number],
+  model: ReportModel,
+): Html {
+  const { source, checkIns, t } = model;
+  const series = buildDailySeries(source.range, checkIns, (checkIn) => checkIn[field]);
   return renderSeriesChart({
     title: t(`report.pdf.symptoms.${field}`),
     summary: describeMean(series, t),
     series,
     style: "bars",
-    axisOptions: { includedValues: [0, AXIS_MAXIMUMS[field]] },
+    axisOptions: { includedValues: [0, axisMax] },
   });
 }
 
@@ -55,36 +54,38 @@ export function listFindings({
 }
 
 function renderFindings(model: ReportModel): Html {
-  const { checkIns, scoreType, t, formatDate } = model;
+  const { source, checkIns, scoreType, t, formatDate } = model;
   const occurrences = checkIns.flatMap((checkIn) =>
     listFindings(checkIn).map((finding) => ({ finding, date: checkIn.date })),
   );
+  const renderLine = (label: string, summary: string): Html =>
+    html`<p>${label}: ${renderMuted(summary)}</p>`;
   const lines = [...groupBy(occurrences, ({ finding }) => finding)].map(([finding, days]) => {
     const summary = t("report.pdf.symptoms.findingSummary", {
       days: t("common.dayCount", { count: days.length }),
-      date: formatDate(days.at(-1)?.date ?? model.source.range.endDate),
+      date: formatDate(days.at(-1)?.date ?? source.range.endDate),
     });
-    return html`<p>${t(`report.pdf.findings.${finding}`)}: ${renderMuted(summary)}</p>`;
+    return renderLine(t(`report.pdf.findings.${finding}`), summary);
   });
   const massLine =
-    scoreType === "HBI" &&
-    html`<p>${t("report.pdf.symptoms.mass")}: ${renderMuted(describeMass(checkIns, model))}</p>`;
-  return html`<div>
-    <h3>${t("report.pdf.symptoms.findingsTitle")}</h3>
-    ${lines.length > 0 ? lines : html`<p class="muted">${t("report.pdf.symptoms.noFindings")}</p>`}
-    ${massLine}
-  </div>`;
+    scoreType === "HBI" && renderLine(t("report.pdf.symptoms.mass"), describeMass(checkIns, model));
+  return html`<section class="block">
+    ${renderHeading(t("report.pdf.symptoms.findingsTitle"))}
+    <div class="columns">
+      ${lines.length > 0 ? lines : html`<p class="muted">${t("report.pdf.symptoms.noFindings")}</p>`}
+      ${massLine}
+    </div>
+  </section>`;
 }
 
 export function renderSymptoms(model: ReportModel): Html | null {
-  const { source, checkIns, scoreType, t } = model;
+  const { source, checkIns, t } = model;
   if (checkIns.length === 0) return null;
-  const stoolField = scoreType === "HBI" ? "liquidStools" : "nightStools";
-  const fields = ["stools", stoolField, "pain", "urgency", "blood", "wellbeing", "energy"] as const;
-  return renderChartGrid(
+  const charts = renderChartGrid(
     renderHeading(t("report.pdf.symptoms.title"), describeChartPeriod(source.range, t)),
-    [...fields.map((field) => renderAnswerChart(field, model)), renderFindings(model)],
+    ANSWER_CHARTS.map((chart) => renderAnswerChart(chart, model)),
   );
+  return html`${charts}${renderFindings(model)}`;
 }
 
 function renderCustomChart({ id, name, type }: CustomSymptom, model: ReportModel): Html[] {

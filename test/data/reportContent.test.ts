@@ -1,0 +1,204 @@
+import { SAMPLE_BUILDERS } from "@/dev/samples/sampleBuilders";
+import type { StorageSeed } from "@/dev/samples/seedStorage";
+import { readClock } from "@/lib/data/clock/clockSlice";
+import { REPORT_SECTIONS, type ReportRequest } from "@/lib/domain/report/ReportSource";
+
+import { buildCheckIn, buildProfile, buildStoolEntry } from "../checkInBuilders";
+import { FakeClock, TODAY } from "../FakeClock";
+import { buildHealthSeries, buildWearableLink } from "../healthBuilders";
+import {
+  buildBiologic,
+  buildDailyPhase,
+  buildDoseEvent,
+  buildIntervalPhase,
+  buildMedication,
+} from "../medicationBuilders";
+import { buildLabReport } from "../recordBuilders";
+import { renderSeededReport } from "../reportBuilders";
+
+const SAMPLE = SAMPLE_BUILDERS["Crohn’s on a biologic"](readClock(new FakeClock()));
+
+/** The report's text, with one space between any two elements. */
+async function readReport(seed: StorageSeed, request: Partial<ReportRequest> = {}) {
+  const html = await renderSeededReport(seed, request);
+  const body = html.slice(html.indexOf("<body>"));
+  return body.replace(/(<[^>]*>|\s)+/g, " ").replaceAll("&lt;", "<");
+}
+
+function excludeSections(...excluded: string[]) {
+  return { sections: REPORT_SECTIONS.filter((section) => !excluded.includes(section)) };
+}
+
+describe("scores", () => {
+  const checkIns = [
+    buildCheckIn({ date: "2027-01-07", liquidStools: 8 }),
+    buildCheckIn({ date: TODAY, liquidStools: 6 }),
+  ];
+  const range = { startDate: "2027-01-07", endDate: TODAY };
+
+  test("8, none, none, 6 average 7 over 2 of 4 days", async () => {
+    expect(await readReport({ checkIns }, { range })).toContain("mean 7.0 over 2 of 4 days");
+  });
+
+  test("the daily table names the days without entries", async () => {
+    expect(await readReport({ checkIns }, { range })).toContain("Jan 8 – Jan 9: no entries");
+  });
+
+  test("the days in each band are counted", async () => {
+    expect(await readReport({ checkIns }, { range })).toMatch(/Mild · 1 day .*Moderate · 1 day /);
+  });
+
+  test("the previous week is read from before the range", async () => {
+    const seed = { checkIns: [buildCheckIn({ date: "2026-12-31", liquidStools: 2 }), ...checkIns] };
+
+    expect(await readReport(seed, { range })).toContain("7.0 (2 of 4 days) Previous 7 days: 2.0");
+  });
+
+  test("scores of the other index are not averaged in", async () => {
+    const sccai = buildCheckIn({ date: "2027-01-08", scoreType: "SCCAI", urgency: 1 });
+
+    expect(await readReport({ checkIns: [...checkIns, sccai] }, { range })).toMatch(
+      /mean 7.0 over 2 of 4 days .* 1 check-in was scored with the other index/,
+    );
+  });
+});
+
+test.each([
+  [undefined, "not assessed"],
+  [0, "none"],
+])("an abdominal mass of %s prints as %s", async (abdominalMass, expected) => {
+  const report = await readReport({ checkIns: [buildCheckIn({ abdominalMass })] });
+
+  expect(report).toContain(`very well none 0 0 0 none none ${expected} 10`);
+});
+
+test("severe pain is a warning sign although its score is in remission", async () => {
+  const report = await readReport({ checkIns: [buildCheckIn({ pain: 3 })] }, { sections: [] });
+
+  expect(report).toContain("Jan 10 Severe abdominal pain");
+});
+
+test("blood in the stool log counts on a day without a check-in", async () => {
+  const report = await readReport({ stoolEntries: [buildStoolEntry({ blood: 1 })] });
+
+  expect(report).toContain("Days with blood 1 of 1");
+});
+
+test("a caregiver's report has a line for the patient's name", async () => {
+  const report = await readReport({ profile: buildProfile({ role: "caregiver" }) });
+
+  expect(report).toMatch(/Patient’s name .* reported by a caregiver/);
+});
+
+describe("treatment", () => {
+  test("adherence counts taken, skipped and missed doses, and not the pending one", async () => {
+    const medication = buildMedication({ phases: [buildDailyPhase({ startDate: "2027-01-06" })] });
+    const doseEvents = [
+      buildDoseEvent(medication, "2027-01-06"),
+      buildDoseEvent(medication, "2027-01-07"),
+      buildDoseEvent(medication, "2027-01-08", { status: "skipped" }),
+    ];
+
+    expect(await readReport({ medications: [medication], doseEvents })).toContain(
+      "Azathioprine 2 1 1 50% Jan 9",
+    );
+  });
+
+  test("an injection taken early is the last dose, and not also the next", async () => {
+    const biologic = buildBiologic({ phases: [buildIntervalPhase({ startDate: "2027-01-11" })] });
+    const doseEvents = [buildDoseEvent(biologic, "2027-01-11", { actedDate: "2027-01-09" })];
+
+    expect(await readReport({ medications: [biologic], doseEvents })).toContain("Jan 9 / Jan 25");
+  });
+
+  test("a taper gives its step and its last day", async () => {
+    expect(await readReport(SAMPLE)).toMatch(
+      /Prednisone 20 mg daily, taper step 5 of 8 Dec 11, 2026 .{0,20} Ends Feb 4/,
+    );
+  });
+
+  test("a medicine that was stopped in the range says when", async () => {
+    const phases = [buildDailyPhase({ endDate: "2027-01-05" })];
+
+    expect(
+      await readReport({ medications: [buildMedication({ phases, active: false })] }),
+    ).toContain("Ended Jan 5");
+  });
+
+  test("a medicine that ended before the range is left out", async () => {
+    const phases = [buildDailyPhase({ startDate: "2026-01-01", endDate: "2026-02-01" })];
+
+    expect(await readReport({ medications: [buildMedication({ phases })] })).not.toContain("Azath");
+  });
+
+  test("a report on a past range gives the dose of that time", async () => {
+    const phases = [
+      buildDailyPhase({ endDate: "2027-01-05" }),
+      buildDailyPhase({ startDate: "2027-01-06", dose: 150 }),
+    ];
+    const range = { startDate: "2027-01-01", endDate: "2027-01-04" };
+    const report = await readReport({ medications: [buildMedication({ phases })] }, { range });
+
+    expect(report).toContain("Azathioprine 100 mg daily");
+    expect(report).not.toContain("150");
+  });
+
+  test("steroid days reach back a year from a range of one month", async () => {
+    const steroid = buildMedication({ class: "steroid" });
+    const doseEvents = ["2026-02-01", "2026-02-02"].map((date) => buildDoseEvent(steroid, date));
+
+    expect(await readReport({ medications: [steroid], doseEvents })).toContain(
+      "Steroid days, 12 months 2 ",
+    );
+  });
+});
+
+test("a lab value keeps its comparator, beside the previous value", async () => {
+  const labReports = [
+    buildLabReport({ date: "2026-09-09", values: [{ test: "crp", value: 14 }] }),
+    buildLabReport({ date: "2026-12-02", values: [{ test: "crp", value: 5, comparator: "<" }] }),
+  ];
+
+  expect(await readReport({ labReports })).toContain("CRP mg/L <5 (Dec 2) 14 (Sep 9)");
+});
+
+test("a denied wearable metric is left out", async () => {
+  const report = await readReport({
+    wearableLink: buildWearableLink({ grantedMetrics: ["rhr"] }),
+    healthSamples: [...buildHealthSeries("rhr", [60, 62]), ...buildHealthSeries("hrv", [40, 42])],
+  });
+
+  expect(report).toContain("Resting heart rate mean 61 bpm over 2 of 30 days");
+  expect(report).not.toContain("variability");
+});
+
+test.each([
+  [["questions"], /wearing off/],
+  [["symptoms"], /Energy, 0–10/],
+  [["customSymptoms"], /Ate dairy/],
+  [["medications"], /Steroid days|Medication changes|biologic dose|taper step/],
+  [["adherence"], /Adherence|Doses taken/],
+  [["betweenDoses"], /Between doses/],
+  [["medications", "adherence", "betweenDoses"], /Adalimumab|Prednisone/],
+  [["wearables"], /heart rate/],
+  [["labs"], /calprotectin/],
+  [["dailyLog"], /Daily log/],
+  [["notes"], /very tired/],
+])("leaving out %j removes %s from every page", async (sections, pattern) => {
+  expect(await readReport(SAMPLE)).toMatch(pattern);
+  expect(await readReport(SAMPLE, excludeSections(...sections))).not.toMatch(pattern);
+});
+
+test("notes print on their own without the daily table", async () => {
+  const checkIns = [buildCheckIn({ note: "Cramps at night" })];
+
+  expect(await readReport({ checkIns }, { sections: ["notes"] })).toContain(
+    "Jan 10 Cramps at night",
+  );
+});
+
+test("a report of a single day has no undefined coordinate", async () => {
+  const range = { startDate: "2027-01-09", endDate: "2027-01-09" };
+
+  expect(await renderSeededReport(SAMPLE, { range })).not.toMatch(/NaN|Infinity|undefined/);
+});
