@@ -5,6 +5,7 @@ import type { ClockState } from "@/lib/data/clock/clockSlice";
 import { addDays, DAY_MS, getTrailingRange, listDates } from "@/lib/time/localDate";
 import { toInstant } from "@/lib/time/zonedTime";
 
+import { buildInfusionSample } from "./buildInfusionSample";
 import {
   buildSampleCheckIn,
   buildSampleStoolEntries,
@@ -181,6 +182,10 @@ export const SAMPLE_BUILDERS = {
       0.95,
     ),
   Caregiver: (clock) => buildColitisSample(clock, { condition: "uc", role: "caregiver" }, 0.3),
+  "8-week infusions": (clock) => ({
+    ...buildAccount(createContext(clock), { condition: "crohns", role: "patient" }, 180),
+    ...buildInfusionSample(clock),
+  }),
   "Ten years": (clock) => buildDenseSample(clock, 3653),
 } satisfies Record<string, (clock: ClockState) => StorageSeed>;
 

@@ -44,6 +44,14 @@ export const trendScenes: Scene[] = [
     },
   },
   {
+    name: "trends-infusions",
+    sample: "8-week infusions",
+    async run(app, capture) {
+      await app.openTab("Trends");
+      await capture("tab");
+    },
+  },
+  {
     name: "trends-empty",
     sample: "Empty",
     async run(app, capture) {
