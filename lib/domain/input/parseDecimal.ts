@@ -6,9 +6,9 @@ const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 /** Groups of three digits, then an optional fraction whose separator differs from the groups'. */
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
-/** NFKC turns full-width digits and no-break spaces into their ASCII forms. */
+/** Turns full-width characters and no-break spaces into ASCII, but not `²`, which NFKC makes `2`. */
 function normalizeText(text: string): string {
-  return text.normalize("NFKC").trim();
+  return text.replace(/[\uFF0C-\uFF19\s]/g, (character) => character.normalize("NFKC")).trim();
 }
 
 function toParsedDecimal(decimalText: string): ParsedDecimal {

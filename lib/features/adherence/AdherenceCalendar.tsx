@@ -94,7 +94,7 @@ export function AdherenceCalendar({ medicationId, onOpenDay }: Props): ReactElem
       ) : (
         <RangePlaceholder status={status} />
       )}
-      <Row isWrapping gap={4} justify="center" style={styles.legend}>
+      <Row isWrapping justify="center" style={styles.legend}>
         {LEGEND_STATES.map((state) => (
           <Row key={state} gap={4}>
             <Icon {...MARKS[state]} size={14} />
@@ -123,5 +123,5 @@ const useStyles = createStyles((colors) => ({
   },
   today: { backgroundColor: colors.tones.accent.tint },
   mark: { height: MARK_SIZE + 2 },
-  legend: { columnGap: 14, paddingHorizontal: 12 },
+  legend: { paddingHorizontal: 40 },
 }));

@@ -5,10 +5,10 @@ import { DateField } from "@/lib/features/shell/DateField";
 import { useServices } from "@/lib/features/shell/useServices";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import type { LocalDate } from "@/lib/time/localDate";
-import { Button } from "@/lib/ui/Button";
 import { Card } from "@/lib/ui/Card";
 
 import { FieldRow } from "./FieldRow";
+import { InlineButton } from "./InlineButton";
 import { getTaperMode, type MedicationControl } from "./MedicationValues";
 
 const START_LABEL_KEYS = {
@@ -22,7 +22,11 @@ export function DateFields({ control, minStartDate }: Props): ReactElement {
   const t = useTranslate();
   const { dialogs } = useServices();
   const schedule = useWatch({ control, name: "schedule" });
-  const { field: start } = useController({ control, name: "schedule.startDate" });
+  const { field: start } = useController({
+    control,
+    name: "schedule.startDate",
+    rules: { deps: "schedule.endDate" },
+  });
   const { field: end, fieldState: endState } = useController({ control, name: "schedule.endDate" });
   const labelKey = START_LABEL_KEYS[minStartDate ? "change" : "first"][schedule.scheduleType];
   // The steps of a taper decide when it ends.
@@ -59,9 +63,7 @@ export function DateFields({ control, minStartDate }: Props): ReactElement {
         </FieldRow>
       )}
       {canEnd && end.value === null && (
-        <Button
-          variant="text"
-          icon="add"
+        <InlineButton
           label={t("medications.editor.addEndDate")}
           onPress={() => void addEndDate()}
         />

@@ -3,10 +3,10 @@ import { useFieldArray, useWatch } from "react-hook-form";
 
 import { FormTextField } from "@/lib/features/shell/FormTextField";
 import { useTranslate } from "@/lib/i18n/useTranslate";
-import { Button } from "@/lib/ui/Button";
 import { Text } from "@/lib/ui/Text";
 
 import { FieldRow } from "./FieldRow";
+import { InlineButton } from "./InlineButton";
 import { MAX_STEP_COUNT, type MedicationControl } from "./MedicationValues";
 import { OptionCard } from "./OptionCard";
 
@@ -53,9 +53,7 @@ export function InductionCard({ control }: { control: MedicationControl }): Reac
         );
       })}
       {steps.fields.length < MAX_STEP_COUNT && (
-        <Button
-          variant="text"
-          icon="add"
+        <InlineButton
           label={t("medications.editor.addInductionDose")}
           onPress={() => steps.append(EMPTY_STEP)}
         />

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 
 import type { CatalogEntry } from "@/lib/domain/medications/medicationCatalog";
 import {
@@ -30,7 +30,11 @@ export function NameField({ form, isNew }: { form: MedicationForm; isNew: boolea
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control: form.control, name: "name" });
-  const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
+  // Suggestions stay until one is chosen, or until the user goes on to type the dose.
+  const dose = useWatch({ control: form.control, name: "schedule.dose" });
+  const [doseWhenTyped, setDoseWhenTyped] = useState<string>();
+  const suggestions =
+    dose === doseWhenTyped ? listSuggestions(value).filter(({ name }) => name !== value) : [];
   const appliedEntryRef = useRef<CatalogEntry>(undefined);
 
   function changeName(name: string, entry: CatalogEntry | undefined): void {
@@ -44,10 +48,14 @@ export function NameField({ form, isNew }: { form: MedicationForm; isNew: boolea
     appliedEntryRef.current = entry;
   }
 
+  function focusDose(): void {
+    setDoseWhenTyped(undefined);
+    form.setFocus("schedule.dose");
+  }
+
   function chooseSuggestion({ name, entry }: Suggestion): void {
     changeName(name, entry);
-    setSuggestions([]);
-    form.setFocus("schedule.dose");
+    focusDose();
   }
 
   return (
@@ -64,12 +72,9 @@ export function NameField({ form, isNew }: { form: MedicationForm; isNew: boolea
         error={fieldState.error?.message}
         onChangeText={(name) => {
           changeName(name, findCatalogEntry(name));
-          setSuggestions(listSuggestions(name).filter((suggestion) => suggestion.name !== name));
+          setDoseWhenTyped(dose);
         }}
-        onSubmitEditing={() => {
-          setSuggestions([]);
-          form.setFocus("schedule.dose");
-        }}
+        onSubmitEditing={focusDose}
         onBlur={onBlur}
       />
       {suggestions.map((suggestion) => (

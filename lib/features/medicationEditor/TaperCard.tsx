@@ -4,9 +4,9 @@ import { useFieldArray, useWatch } from "react-hook-form";
 import type { MedicationPhase } from "@/lib/contracts/medication";
 import { FormTextField } from "@/lib/features/shell/FormTextField";
 import { useTranslate } from "@/lib/i18n/useTranslate";
-import { Button } from "@/lib/ui/Button";
 
 import { FieldRow } from "./FieldRow";
+import { InlineButton } from "./InlineButton";
 import { MAX_STEP_COUNT, type MedicationForm, type ScheduleValues } from "./MedicationValues";
 import { OptionCard } from "./OptionCard";
 import { toTaperStepValues } from "./toScheduleValues";
@@ -52,7 +52,7 @@ export function TaperCard({ form, phases }: Props): ReactElement {
               inputMode="numeric"
             />
           </FieldRow>
-          <Button variant="text" label={t("medications.editor.editSteps")} onPress={editSteps} />
+          <InlineButton icon="list" label={t("medications.editor.editSteps")} onPress={editSteps} />
         </>
       )}
       {taperMode === "custom" &&
@@ -82,9 +82,7 @@ export function TaperCard({ form, phases }: Props): ReactElement {
           );
         })}
       {taperMode === "custom" && steps.fields.length < MAX_STEP_COUNT && (
-        <Button
-          variant="text"
-          icon="add"
+        <InlineButton
           label={t("medications.editor.addStep")}
           onPress={() => steps.append({ dose: "", duration: taperDayCount })}
         />

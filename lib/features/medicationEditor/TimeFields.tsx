@@ -4,9 +4,9 @@ import { useController, useFormState } from "react-hook-form";
 import { TimeField } from "@/lib/features/shell/TimeField";
 import { useServices } from "@/lib/features/shell/useServices";
 import { useTranslate } from "@/lib/i18n/useTranslate";
-import { Button } from "@/lib/ui/Button";
 
 import { FieldRow } from "./FieldRow";
+import { InlineButton } from "./InlineButton";
 import { MAX_DAILY_TIME_COUNT, type MedicationControl } from "./MedicationValues";
 
 const SUGGESTED_TIMES = ["20:00", "13:00", "08:00"];
@@ -50,12 +50,7 @@ export function TimeFields({ control, allowsSeveral }: Props): ReactElement {
         );
       })}
       {allowsSeveral && times.length < MAX_DAILY_TIME_COUNT && (
-        <Button
-          variant="text"
-          icon="add"
-          label={t("medications.editor.addTime")}
-          onPress={() => void addTime()}
-        />
+        <InlineButton label={t("medications.editor.addTime")} onPress={() => void addTime()} />
       )}
     </>
   );

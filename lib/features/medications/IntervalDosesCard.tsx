@@ -52,24 +52,26 @@ export function IntervalDosesCard({
 
   return (
     <>
-      <SectionHeader title={t("medications.detail.doses")} />
-      <ListCard>
-        {nextDose && (
-          <ListRow
-            icon="checkmark-done"
-            title={t("medications.detail.recordNext")}
-            subtitle={t("medications.detail.recordNextHint")}
-            onPress={() => onOpenDose(nextDose)}
-          />
-        )}
-        {nextOpenDate !== undefined && (
+      {nextOpenDate !== undefined && (
+        <ListCard>
+          {nextDose && (
+            <ListRow
+              icon="checkmark-done"
+              title={t("medications.detail.recordNext")}
+              subtitle={t("medications.detail.recordNextHint")}
+              onPress={() => onOpenDose(nextDose)}
+            />
+          )}
           <ListRow
             icon="calendar"
             title={t("medications.detail.move")}
             subtitle={t("medications.detail.moveHint")}
             onPress={onMoveDose}
           />
-        )}
+        </ListCard>
+      )}
+      <SectionHeader title={t("medications.detail.recentDoses")} />
+      <ListCard>
         {pastDoses.reverse().map((dose) => (
           <ListRow
             key={getDoseKey(dose)}

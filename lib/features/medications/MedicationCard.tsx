@@ -40,7 +40,8 @@ type Props = { state: MedicationState; onPress?: () => void };
 
 export function MedicationCard({ state, onPress }: Props): ReactElement {
   const { title, subtitle, countdown, taper } = buildMedicationCardModel(state, useTextContext());
-  const { icon, tone } = CLASS_ICONS[state.medication.class];
+  const { icon: classIcon, tone } = CLASS_ICONS[state.medication.class];
+  const icon = taper ? "trending-down" : classIcon;
   return (
     <Card isHero={!onPress} onPress={onPress}>
       <Row>

@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
-import { SwipeListView } from "react-native-swipe-list-view";
+import { SwipeListView, type SwipeRow } from "react-native-swipe-list-view";
 
 import type { MedicationState } from "@/lib/domain/doses/buildMedicationStates";
 import { useTranslate } from "@/lib/i18n/useTranslate";
@@ -58,6 +58,17 @@ export function MedicationList({
   const t = useTranslate();
   const styles = useStyles();
   const { onDelete } = useMedicationActions();
+  const isSwipingRef = useRef(false);
+  const setIsSwiping = (isSwiping: boolean) => (): void => {
+    isSwipingRef.current = isSwiping;
+  };
+
+  function pressCard(medicationId: string, row: SwipeRow<MedicationState> | undefined): void {
+    if (isSwipingRef.current) return;
+    if (row?.isOpen) row.closeRow();
+    else onOpen(medicationId);
+  }
+
   return (
     <SwipeListView
       data={states}
@@ -68,11 +79,19 @@ export function MedicationList({
       disableRightSwipe
       disableHiddenLayoutCalculation
       closeOnRowPress={false}
+      restDisplacementThreshold={1}
+      restSpeedThreshold={10}
       directionalDistanceChangeThreshold={SWIPE_THRESHOLD}
       rightOpenValue={-2 * (ACTION_WIDTH + ACTION_GAP)}
-      renderItem={({ item }) => (
+      swipeGestureBegan={setIsSwiping(true)}
+      onRowDidOpen={setIsSwiping(false)}
+      onRowDidClose={setIsSwiping(false)}
+      renderItem={({ item }, rows) => (
         <View style={styles.row}>
-          <MedicationCard state={item} onPress={() => onOpen(item.medication.id)} />
+          <MedicationCard
+            state={item}
+            onPress={() => pressCard(item.medication.id, rows[item.medication.id])}
+          />
         </View>
       )}
       renderHiddenItem={({ item }, rows) => {

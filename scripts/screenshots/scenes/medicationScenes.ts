@@ -108,4 +108,17 @@ export const medicationScenes: Scene[] = [
       await capture("home");
     },
   },
+  {
+    name: "meds-overdue",
+    sample: "Crohn’s on a biologic",
+    async run(app, capture) {
+      await app.pressDevControl("button", "+7 days");
+      await app.pressDevControl("button", "+7 days");
+      await capture("home");
+      await app.openTab("Meds");
+      await capture("list");
+      await app.pressButton(/^Taken: Adalimumab/);
+      await capture("when");
+    },
+  },
 ];
