@@ -3,6 +3,7 @@ import {
   addDays,
   getEarlierDate,
   getLaterDate,
+  isInRange,
   type DateRange,
   type LocalDate,
 } from "@/lib/time/localDate";
@@ -36,7 +37,9 @@ export function hasDoseHistory(
 ): boolean {
   const createdDate = getCreatedDate(medication, timeZone);
   const startDate = medication.phases[0]?.startDate ?? today;
-  return doses.some(isSettled) || getLaterDate(createdDate, startDate) < today;
+  const range = getChangeContextRange(today);
+  const hasSettledDose = doses.some((dose) => isSettled(dose) && isInRange(dose.date, range));
+  return hasSettledDose || getLaterDate(createdDate, startDate) < today;
 }
 
 /** Today, unless the doses of today, or of a later date, are all settled. */

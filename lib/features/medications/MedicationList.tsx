@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { SwipeListView, type SwipeRow } from "react-native-swipe-list-view";
 
@@ -58,13 +58,10 @@ export function MedicationList({
   const t = useTranslate();
   const styles = useStyles();
   const { onDelete } = useMedicationActions();
-  const isSwipingRef = useRef(false);
-  const setIsSwiping = (isSwiping: boolean) => (): void => {
-    isSwipingRef.current = isSwiping;
-  };
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function pressCard(medicationId: string, row: SwipeRow<MedicationState> | undefined): void {
-    if (isSwipingRef.current) return;
+    if (isSwiping) return;
     if (row?.isOpen) row.closeRow();
     else onOpen(medicationId);
   }
@@ -83,9 +80,9 @@ export function MedicationList({
       restSpeedThreshold={10}
       directionalDistanceChangeThreshold={SWIPE_THRESHOLD}
       rightOpenValue={-2 * (ACTION_WIDTH + ACTION_GAP)}
-      swipeGestureBegan={setIsSwiping(true)}
-      onRowDidOpen={setIsSwiping(false)}
-      onRowDidClose={setIsSwiping(false)}
+      swipeGestureBegan={() => setIsSwiping(true)}
+      onRowDidOpen={() => setIsSwiping(false)}
+      onRowDidClose={() => setIsSwiping(false)}
       renderItem={({ item }, rows) => (
         <View style={styles.row}>
           <MedicationCard
