@@ -29,6 +29,7 @@ const config: ExpoConfig = {
     },
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",

@@ -103,6 +103,15 @@ describe("what belongs to the phone", () => {
     expect(profile?.deviceId).not.toBe((await readStoredData(oldPhone)).profile?.deviceId);
   });
 
+  test("a new phone is offered exact alarms again", async () => {
+    const settings = { showsMedicationNames: true, checkInReminderTime: "20:00" };
+    const oldPhone = await createSeededServices({
+      reminderSettings: { ...settings, hasAnsweredExactAlarmOffer: true },
+    });
+
+    expect((await restoreFrom(oldPhone, createFakeServices())).reminderSettings).toEqual(settings);
+  });
+
   test("a new phone has no wearable link", async () => {
     const oldPhone = await createPhoneWithHistory({ wearableLink: buildWearableLink() });
 

@@ -8,7 +8,6 @@ import { FormTextField } from "@/lib/features/shell/FormTextField";
 import { useDocument } from "@/lib/features/shell/storeHooks";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Button } from "@/lib/ui/Button";
-import { Card } from "@/lib/ui/Card";
 import { Notice } from "@/lib/ui/Notice";
 
 export function DeleteDataScreen({ navigation }: StackScreenProps<"DeleteData">): ReactElement {
@@ -21,6 +20,14 @@ export function DeleteDataScreen({ navigation }: StackScreenProps<"DeleteData">)
       {deletion.errorMessage !== undefined && (
         <Notice tone="critical" message={deletion.errorMessage} />
       )}
+      <FormTextField
+        control={control}
+        name="confirmation"
+        label={label}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
       <Button
         variant="destructive"
         icon="trash"
@@ -48,16 +55,6 @@ export function DeleteDataScreen({ navigation }: StackScreenProps<"DeleteData">)
         )}
       </Notice>
       <DeletionScope />
-      <Card>
-        <FormTextField
-          control={control}
-          name="confirmation"
-          label={label}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-        />
-      </Card>
     </StackScreen>
   );
 }

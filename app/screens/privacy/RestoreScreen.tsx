@@ -26,9 +26,6 @@ export function RestoreScreen({ navigation }: StackScreenProps<"Restore">): Reac
 
   const footer = (state.status === "choosing" || state.status === "reviewing") && (
     <>
-      {errorMessage !== undefined && (
-        <Notice tone="critical" title={t("backup.restore.errorTitle")} message={errorMessage} />
-      )}
       {state.status === "choosing" ? (
         <Button icon="folder-open" label={t("backup.restore.chooseFile")} onPress={chooseFile} />
       ) : (
@@ -45,6 +42,9 @@ export function RestoreScreen({ navigation }: StackScreenProps<"Restore">): Reac
 
   return (
     <StackScreen title={t("backup.restore.title")} footer={footer}>
+      {errorMessage !== undefined && (
+        <Notice tone="critical" title={t("backup.restore.errorTitle")} message={errorMessage} />
+      )}
       {state.status === "choosing" && <RestoreChoices onChooseSnapshot={chooseSnapshot} />}
       {state.status === "reading" && <LoadingState label={t("backup.restore.reading")} />}
       {state.status === "reviewing" && (

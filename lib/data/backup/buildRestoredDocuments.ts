@@ -57,9 +57,18 @@ export function buildRestoredDocuments(
     profile: { ...data.profile, deviceId },
     trial: mergeTrials([trial, current.trial], now),
     reports: mergeReports(attachmentOwners.reports, current.reports),
+    reminderSettings: {
+      ...data.reminderSettings,
+      // The exact alarm permission is granted on each phone.
+      hasAnsweredExactAlarmOffer: current.reminderSettings.hasAnsweredExactAlarmOffer,
+    },
     wearableLink: getRetainedWearableLink(current, data.profile),
     // The consent to sync covered the history that is being replaced.
-    clinicLink: current.clinicLink && { ...current.clinicLink, active: false },
+    clinicLink: current.clinicLink && {
+      ...current.clinicLink,
+      active: false,
+      isActiveChangePending: true,
+    },
     syncQueue: DEFAULT_DOCUMENTS.syncQueue,
     backupStatus: buildBackupStatus(source, current.backupStatus, restoreId),
   };

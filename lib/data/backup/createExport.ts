@@ -18,7 +18,7 @@ import { UnreadableDataError } from "../storage/storageErrors";
 import type { AppThunk } from "../store";
 import { assertWithinLimit } from "./backupErrors";
 import { EXPORT_DIRECTORY } from "./directories";
-import type { ExportFile } from "./exportFile";
+import { countRecords, type ExportFile } from "./exportFile";
 import { createFileSource, createJsonSource, type ChunkSource, type FileRange } from "./fileChunks";
 import { readExportFile, type ProgressListener } from "./readExportFile";
 import { writeFileAtomically } from "./writeFileAtomically";
@@ -42,8 +42,29 @@ const FILE_TYPES = {
   json: { stem: "Ebbline-export", extension: "json", mimeType: "application/json" },
 } as const;
 
-/** The share of the progress that reading storage takes. */
-const READ_FRACTION = 0.4;
+/** The progress at the end of each step. Only a backup has a step after the JSON. */
+const READ_END_FRACTION = 0.3;
+const JSON_END_FRACTIONS = { backup: 0.6, json: 1 };
+/** Only for the progress of the JSON step, whose size is unknown until it ends. */
+const ESTIMATED_RECORD_BYTE_COUNT = 220;
+
+function scaleProgress(listener: ProgressListener, start: number, end: number): ProgressListener {
+  return (fraction) => listener(start + Math.min(fraction, 1) * (end - start));
+}
+
+function trackProgress(
+  readChunks: ChunkSource,
+  expectedByteCount: number,
+  reportProgress: ProgressListener,
+): ChunkSource {
+  let byteCount = 0;
+  return (consumeChunk) =>
+    readChunks((chunk) => {
+      byteCount += chunk.length;
+      reportProgress(byteCount / expectedByteCount);
+      return consumeChunk(chunk);
+    });
+}
 
 async function measureFiles(files: BackupFiles, paths: readonly string[]): Promise<FileRange[]> {
   const ranges: FileRange[] = [];
@@ -86,8 +107,9 @@ export function createExport(
   return (_dispatch, getState, context) =>
     context.transferQueue.enqueue(async () => {
       const { backupFiles, clock } = context;
-      const exportFile = await readExportFile(context, (fraction) =>
-        reportProgress(fraction * READ_FRACTION),
+      const exportFile = await readExportFile(
+        context,
+        scaleProgress(reportProgress, 0, READ_END_FRACTION),
       );
       if (!exportFile) throw new UnreadableDataError(getDocumentKey("profile"), null);
 
@@ -98,15 +120,22 @@ export function createExport(
         exportFile.unreadableKeys.length > 0
           ? null
           : buildDerivedValues({ ...exportFile.data, premiumGrant, now, timeZone });
-      const jsonSource = createJsonSource({ ...exportFile, derived });
+      const jsonSource = trackProgress(
+        createJsonSource({ ...exportFile, derived }),
+        (countRecords(exportFile.data) + 1) * ESTIMATED_RECORD_BYTE_COUNT,
+        scaleProgress(reportProgress, READ_END_FRACTION, JSON_END_FRACTIONS[kind]),
+      );
 
       const attachmentPaths = kind === "backup" ? listAttachmentPaths(exportFile.data) : [];
       const attachments = await measureFiles(backupFiles, attachmentPaths);
       const source =
         kind === "json"
           ? jsonSource
-          : createArchiveSource(backupFiles, jsonSource, attachments, (fraction) =>
-              reportProgress(READ_FRACTION + fraction * (1 - READ_FRACTION)),
+          : createArchiveSource(
+              backupFiles,
+              jsonSource,
+              attachments,
+              scaleProgress(reportProgress, JSON_END_FRACTIONS.backup, 1),
             );
 
       const { stem, extension, mimeType } = FILE_TYPES[kind];

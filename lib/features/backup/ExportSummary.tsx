@@ -27,7 +27,7 @@ export function ExportSummary({ kind, createdExport }: Props): ReactElement {
       <SummaryCard
         icon={kind === "backup" ? "archive" : "code-slash"}
         title={t(`backup.export.${kind}.ready`)}
-        subtitle={`${path.split("/").at(-1)} · ${formatByteCount(byteCount, t)}`}
+        subtitle={`${path.split("/").at(-1)}\n${formatByteCount(byteCount, t)}`}
       >
         <Text color="secondary">{t(`backup.export.${kind}.hint`)}</Text>
       </SummaryCard>

@@ -18,6 +18,7 @@ type ExportState =
   | { status: "ready"; createdExport: CreatedExport }
   | { status: "failed"; error: unknown };
 
+const MIN_PROGRESS_STEP = 0.01;
 const INITIAL_STATE: ExportState = { status: "preparing", fraction: 0 };
 
 /** Creates the file when the screen opens, and stops when it closes. */
@@ -29,8 +30,12 @@ export function useExport(kind: ExportKind): { state: ExportState; retryExport: 
 
   useEffect(() => {
     let isCancelled = false;
+    let shownFraction = 0;
     function reportProgress(fraction: number): void {
       if (isCancelled) throw new Error(`Export cancelled: fraction=${fraction}`);
+      // Thousands of reports would each render the screen.
+      if (fraction - shownFraction < MIN_PROGRESS_STEP) return;
+      shownFraction = fraction;
       setState({ status: "preparing", fraction });
     }
     dispatch(createExport(kind, reportProgress)).then(

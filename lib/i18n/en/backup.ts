@@ -42,7 +42,7 @@ export const backup = {
       title: "Export JSON",
       preparing: "Preparing your export",
       ready: "Your export is ready to save",
-      hint: "It has every record as text, without photos or PDFs.",
+      hint: "It has the records as text, with no photos or PDFs.",
       saved: "Export saved",
     },
     keepOpen: "Keep Ebbline open. Years of records and photos can take a few minutes.",
@@ -77,7 +77,7 @@ export const backup = {
       json: "Export from {{date}}",
       snapshot: "Recovery copy from {{date}}",
     },
-    checkInRange: "Check-ins from {{range}}",
+    checkInRange: "Check-ins: {{range}}",
     snapshots: {
       title: "On this phone",
       hint: "Ebbline keeps a private copy of your records in case its storage fails. It does not replace a backup, because it is lost with the phone.",
@@ -109,7 +109,7 @@ export const backup = {
     errors: {
       foreign: "This is not an Ebbline backup or export. Look for a file named Ebbline-backup.",
       damaged:
-        "This file is cut off or damaged, which can happen when a download stops early. Copy or download it again.",
+        "This file is cut off or damaged, as after a stopped download or an edit. Get a fresh copy of the original.",
       encoding:
         "This file was saved again in another text encoding. Use the original, or save it as UTF-8.",
       newerVersion:

@@ -1,9 +1,9 @@
 export const privacy = {
   title: "Privacy & Data",
   restore: "Restore",
-  restoreHint: "From a backup, an export or a recovery copy",
+  restoreHint: "From a file or a recovery copy",
   exportJson: "Export JSON",
-  exportJsonHint: "Every record as text, for other tools",
+  exportJsonHint: "Every record, for other tools",
   stored: {
     title: "Stored on this phone",
     heading: "No account, no cloud copy",
@@ -37,7 +37,7 @@ export const privacy = {
     summary: "Your records stay on your phone",
     summary_caregiver: "The records stay on your phone",
     introduction:
-      "Ebbline has no account, no advertising and no analytics. Nothing is sold, and health data leaves the phone only when you send it.",
+      "Ebbline has no account, no advertising and no analytics. Nothing is sold. Health data leaves the phone only by your choice.",
     storage: {
       title: "What is stored",
       text: "The profile, check-ins, stool log, medicines and doses, watch data, lab reports, appointments, photos and reports. They are in the app’s private storage, protected by the phone’s screen lock and encryption. Ebbline adds no encryption of its own. It also keeps private recovery copies there, made at most once a day.",
