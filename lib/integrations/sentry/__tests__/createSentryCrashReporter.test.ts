@@ -5,7 +5,10 @@ import { createSentryCrashReporter } from "../createSentryCrashReporter";
 // The real SDK builds each event. Only its transport is replaced, so no request is made.
 const mockEnvelopes: string[] = [];
 jest.mock("@sentry/react-native", () => {
+  // Loading the SDK starts an interval, which would keep Jest running.
+  jest.useFakeTimers();
   const sdk = jest.requireActual("@sentry/react-native");
+  jest.useRealTimers();
   const transport = () => ({
     send: async (envelope: unknown) => mockEnvelopes.push(JSON.stringify(envelope)) && {},
     flush: async () => true,
