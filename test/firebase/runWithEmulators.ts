@@ -7,7 +7,12 @@ const jestArguments = [...process.argv.slice(2), "-i", "--selectProjects", "fire
 const quotedArguments = jestArguments.map((argument) => JSON.stringify(argument)).join(" ");
 
 spawnEmulators({
-  command: ["emulators:exec", `cd "${REPOSITORY_ROOT}" && npx jest ${quotedArguments}`],
+  command: [
+    "emulators:exec",
+    "--log-verbosity",
+    "QUIET",
+    `cd "${REPOSITORY_ROOT}" && npx jest ${quotedArguments}`,
+  ],
   projectId: TEST_PROJECT_ID,
   addresses: TEST_ADDRESSES,
   stdout: "inherit",

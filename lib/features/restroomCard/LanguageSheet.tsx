@@ -32,7 +32,7 @@ export function LanguageSheet({
       <Text variant="caption" color="secondary">
         {t("restroomCard.translationNote")}
       </Text>
-      <Row role="radiogroup" gap={8} align="stretch" isWrapping>
+      <Row role="radiogroup" gap={8} align="stretch" justify="space-between" isWrapping>
         {languages.map((language) => (
           <Touchable
             key={language}
@@ -57,9 +57,8 @@ export function LanguageSheet({
 
 const useStyles = createStyles((colors) => ({
   option: {
-    minWidth: "48%",
+    minWidth: "48.5%",
     maxWidth: "100%",
-    flexGrow: 1,
     minHeight: 56,
     paddingHorizontal: 12,
     paddingVertical: 6,
