@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { TODAY } from "@/test/FakeClock";
 import {
@@ -8,7 +8,7 @@ import {
   buildMedication,
 } from "@/test/medicationBuilders";
 import { openMeds } from "@/test/openMeds";
-import { enterText, pressButton } from "@/test/renderApp";
+import { enterText, flushUpdates, pressButton } from "@/test/renderApp";
 
 describe("editing a medicine", () => {
   test("a new name leaves the schedule as it is", async () => {
@@ -103,6 +103,13 @@ describe("Delete", () => {
   test("changes nothing when it is canceled", async () => {
     const { listMedications } = await answerDelete();
     expect(listMedications()).toEqual([buildMedication()]);
+  });
+
+  test("asks the same question from the swipe action", async () => {
+    const { services } = await openMeds([buildMedication()]);
+    fireEvent.press(screen.getByText("Delete", { includeHiddenElements: true }));
+    await flushUpdates();
+    expect(services.dialogs.shownDialogs).toMatchObject([{ title: "Delete Azathioprine?" }]);
   });
 
   test("offers Stop, which keeps the history", async () => {

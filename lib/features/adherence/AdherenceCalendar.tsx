@@ -62,9 +62,10 @@ function DayCell({ day, onPress }: { day: CalendarDay; onPress: () => void }): R
 export function AdherenceCalendar({ medicationId, onOpenDay }: Props): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const [month, setMonth] = useState(getMonthKey(useToday()));
+  const today = useToday();
+  const [month, setMonth] = useState(getMonthKey(today));
   const { status, doses } = useDoses(getMonthRange(month), medicationId);
-  const weeks = buildCalendarModel(month, doses);
+  const weeks = buildCalendarModel(month, doses, today);
 
   return (
     <Card style={styles.card}>

@@ -25,9 +25,16 @@ function getDayState(dayDoses: readonly Dose[]): DayState {
   );
 }
 
-/** The weeks of `month`, each from Sunday to Saturday. */
-export function buildCalendarModel(month: MonthKey, doses: readonly Dose[]): CalendarDay[][] {
-  const dosesByDate = groupBy(doses, (dose) => dose.date);
+/** The weeks of `month`, each from Sunday to Saturday. After `today`, only interval doses show. */
+export function buildCalendarModel(
+  month: MonthKey,
+  doses: readonly Dose[],
+  today: LocalDate,
+): CalendarDay[][] {
+  const markedDoses = doses.filter(
+    (dose) => dose.date <= today || dose.scheduleType === "interval",
+  );
+  const dosesByDate = groupBy(markedDoses, (dose) => dose.date);
   const { startDate, endDate } = getMonthRange(month);
   const days = listDates({
     startDate: addDays(startDate, -getWeekdayIndex(startDate)),

@@ -11,7 +11,7 @@ import { useDoses } from "@/lib/features/doses/useDoses";
 import { useTextContext } from "@/lib/features/doses/useTextContext";
 import { RangePlaceholder } from "@/lib/features/shell/RangePlaceholder";
 import { formatWeekdayDate } from "@/lib/i18n/format";
-import { addDays, getEarlierDate } from "@/lib/time/localDate";
+import { addDays } from "@/lib/time/localDate";
 import { ListCard } from "@/lib/ui/ListCard";
 import { ListRow } from "@/lib/ui/ListRow";
 import { SectionHeader } from "@/lib/ui/SectionHeader";
@@ -45,10 +45,10 @@ export function IntervalDosesCard({
 
   const nextDose = doses.find((dose) => dose.date === nextOpenDate && canRecordDose(dose, today));
   const pastDoses = doses.filter((dose) => dose.status !== "pending").slice(-LISTED_DOSE_COUNT);
-  const suggestedEarlierDate = getEarlierDate(
-    addDays(doses[0]?.date ?? nextOpenDate ?? today, -intervalDays),
-    getCreatedDate(medication, timeZone),
-  );
+  const createdDate = getCreatedDate(medication, timeZone);
+  const precedingDate = addDays(doses[0]?.date ?? nextOpenDate ?? today, -intervalDays);
+  const suggestedEarlierDate =
+    precedingDate <= createdDate ? precedingDate : addDays(createdDate, -intervalDays);
 
   return (
     <>

@@ -261,7 +261,7 @@ export const medications = {
       skipped: "Skipped",
       missed: "Missed",
       pending: "Due",
-      empty: "No doses",
+      empty: "Nothing recorded",
     },
   },
 } as const;
