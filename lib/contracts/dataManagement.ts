@@ -22,7 +22,8 @@ export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 /** Written before a restore adds a file, so that the files of the losing side can be removed. */
 export const restoreJournalSchema = z.object({
   restoreId: idSchema,
-  previousPaths: z.array(z.string()),
+  /** The attachments of the records that the restore replaces. */
+  previousPaths: z.array(relativePathSchema),
   addedPaths: z.array(relativePathSchema),
 });
 export type RestoreJournal = z.infer<typeof restoreJournalSchema>;

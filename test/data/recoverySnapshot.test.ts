@@ -90,6 +90,17 @@ test("a restored snapshot is superseded by the next one", async () => {
   expect(await refreshAndList(services)).toMatchObject([{ date: "2027-01-11" }]);
 });
 
+test("its attachments survive a restore of another file after the database is lost", async () => {
+  const services = await createPhoneWithSnapshot();
+  const expectedHistory = await readHistory(services);
+  services.keyValueStore.items.clear();
+  await restoreBytes(services, await exportBytes(await createSeededServices(), "backup"));
+
+  await restoreLargestSnapshot(services);
+
+  expect((await readHistory(services)).files).toEqual(expectedHistory.files);
+});
+
 describe("it is not replaced by a worse one", () => {
   const ORIGINAL = { date: "2027-01-10", recordCount: 9, isComplete: true };
 

@@ -121,6 +121,15 @@ test("a file over the archive limit is refused before it is copied", async () =>
   expect(pickedFile.copyTo).not.toHaveBeenCalled();
 });
 
+test("a file that does not start like JSON is refused without being decoded", async () => {
+  const services = createFakeServices();
+  const readText = jest.spyOn(services.backupFiles, "readText");
+
+  await expect(inspectBytes(services, strToU8("%PDF-1.7"))).rejects.toThrow("reason=foreign");
+
+  expect(readText).not.toHaveBeenCalled();
+});
+
 test("a zip with too many entries is refused", async () => {
   const names = Array.from({ length: MAX_ARCHIVE_ENTRY_COUNT + 1 }, (_, index) => `f${index}`);
   const archive = zipSync(Object.fromEntries(names.map((name) => [name, new Uint8Array()])), {

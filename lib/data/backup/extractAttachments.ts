@@ -1,3 +1,4 @@
+import type { RestoreJournal } from "@/lib/contracts/dataManagement";
 import { addFileNameSuffix } from "@/lib/domain/backup/attachmentPaths";
 import type { BackupFiles } from "@/lib/ports/BackupFiles";
 
@@ -26,11 +27,10 @@ async function hasSameContent(files: BackupFiles, path: string, entry: ZipEntry)
 export async function extractAttachments(
   files: BackupFiles,
   archive: RestoreArchive | null,
-  restoreId: string,
+  { restoreId, previousPaths }: Omit<RestoreJournal, "addedPaths">,
   reportProgress: ProgressListener,
 ): Promise<Map<string, string>> {
-  const previousPaths = await listStoredAttachments(files);
-  const occupiedPaths = new Set(previousPaths);
+  const occupiedPaths = new Set(await listStoredAttachments(files));
   const toFreePath = (path: string): string =>
     occupiedPaths.has(path) ? addFileNameSuffix(path, restoreId.slice(0, SUFFIX_LENGTH)) : path;
   const entries = [...(archive?.entries ?? [])];

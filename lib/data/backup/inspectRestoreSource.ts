@@ -21,6 +21,10 @@ import { hasZipSignature, readZipDirectory, type ZipEntry } from "./zip/readZipD
 const PICKED_PATH = `${STAGING_DIRECTORY}/picked`;
 const EXTRACTED_JSON_PATH = `${STAGING_DIRECTORY}/extracted.json`;
 
+const HEAD_BYTE_COUNT = 64;
+/** A brace after any byte order mark. It refuses a video, say, without decoding it as text. */
+const JSON_OBJECT_START = /^[\xEF\xBB\xBF\xFE\xFF\0\s]*(\{|$)/;
+
 /** `entries` is keyed by attachment path, and holds only the files that a record refers to. */
 export type RestoreArchive = { path: string; entries: Map<string, ZipEntry> };
 
@@ -34,6 +38,8 @@ export type RestoreSource = SourceContent & {
 };
 
 async function readJson(files: BackupFiles, path: string): Promise<ExportFile> {
+  const head = String.fromCharCode(...(await files.readBytes(path, 0, HEAD_BYTE_COUNT)));
+  if (!JSON_OBJECT_START.test(head)) throw new BackupError("foreign", "expectedSyntax=JSON");
   assertWithinLimit("jsonTooLarge", (await files.getByteCount(path)) ?? 0, MAX_JSON_BYTE_COUNT);
   return parseExportFile(await files.readText(path));
 }

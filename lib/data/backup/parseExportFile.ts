@@ -22,8 +22,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text.replace(BYTE_ORDER_MARK, ""));
   } catch {
-    const isCutOff = /^\s*(\{|$)/.test(text);
-    throw new BackupError(isCutOff ? "damaged" : "foreign", "expectedSyntax=JSON");
+    throw new BackupError("damaged", "expectedSyntax=JSON");
   }
 }
 

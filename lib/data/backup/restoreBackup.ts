@@ -1,3 +1,4 @@
+import { listAttachmentPaths } from "@/lib/domain/backup/attachmentPaths";
 import { groupBy } from "@/lib/domain/statistics/groupBy";
 import { compareChronologically, getMonthKey } from "@/lib/time/localDate";
 
@@ -40,7 +41,14 @@ function applySource(
     const { backupFiles, clock, idGenerator, keyValueStore, storageQueue } = context;
     const { exportFile, archive } = source;
     const restoreId = idGenerator.createId();
-    const renamedPaths = await extractAttachments(backupFiles, archive, restoreId, reportProgress);
+    // Not a directory listing: after a lost database, a recovery snapshot still needs those files.
+    const previousPaths = listAttachmentPaths(getState().storage.documents);
+    const renamedPaths = await extractAttachments(
+      backupFiles,
+      archive,
+      { restoreId, previousPaths },
+      reportProgress,
+    );
     reportProgress(1);
     const partitionEntries = COLLECTION_NAMES.flatMap((name) =>
       serializePartitions(name, exportFile.data[name]),
