@@ -88,19 +88,19 @@ export const COLLECTIONS: {
   [Name in CollectionName]: CollectionDefinition<CollectionRecords[Name]>;
 } = {
   checkIns: {
-    partitionSchema: z.array(checkInSchema),
+    partitionSchema: z.compile(z.array(checkInSchema)),
     getRecordKey: (checkIn) => checkIn.date,
   },
   stoolEntries: {
-    partitionSchema: z.array(stoolEntrySchema),
+    partitionSchema: z.compile(z.array(stoolEntrySchema)),
     getRecordKey: (entry) => `${entry.date} ${entry.loggedAt} ${entry.id}`,
   },
   doseEvents: {
-    partitionSchema: z.array(doseEventSchema),
+    partitionSchema: z.compile(z.array(doseEventSchema)),
     getRecordKey: (event) => `${event.date} ${event.time} ${event.medicationId}`,
   },
   healthSamples: {
-    partitionSchema: z.array(healthSampleSchema),
+    partitionSchema: z.compile(z.array(healthSampleSchema)),
     getRecordKey: (sample) => `${sample.date} ${sample.metric}`,
   },
 };
