@@ -84,6 +84,12 @@ test("blood in the stool log counts on a day without a check-in", async () => {
   expect(report).toContain("Days with blood 1 of 1");
 });
 
+test("a stool that was logged without details does not print as free of blood", async () => {
+  const report = await readReport({ stoolEntries: [buildStoolEntry()] });
+
+  expect(report).toContain("stool log only — — 1 0 0 — — — —");
+});
+
 test("a caregiver's report has a line for the patient's name", async () => {
   const report = await readReport({ profile: buildProfile({ role: "caregiver" }) });
 

@@ -92,14 +92,18 @@ test.each(["Преднизолон", "美沙拉嗪", "بريدنيزون"])(
 );
 
 describe.each([LETTER_SIZE, A4_SIZE])("page one at $width by $height points", (paperSize) => {
-  test.each(["A long entry that has to wrap ", "W", "WIDE CAPITALS ", "美沙拉嗪", "Преднизолон "])(
-    "does not overflow when every field is filled with %j",
-    async (text) => {
-      const [summary] = await printPages(buildCrowdedSeed(text), paperSize);
+  test.each([
+    "A long entry that has to wrap ",
+    "W",
+    "WIDE CAPITALS ",
+    "美沙拉嗪",
+    "Преднизолон ",
+    "بريدنيزون ",
+  ])("does not overflow when every field is filled with %j", async (text) => {
+    const [summary] = await printPages(buildCrowdedSeed(text), paperSize);
 
-      expect(summary).toMatch(END_OF_PAGE_ONE);
-    },
-  );
+    expect(summary).toMatch(END_OF_PAGE_ONE);
+  });
 });
 
 test("questions that do not fit on page one continue on a later page", async () => {

@@ -9,6 +9,7 @@ import { countDays, type LocalDate } from "@/lib/time/localDate";
 
 import type { ReportModel } from "../buildReportModel";
 import { describeDates } from "../describeFigures";
+import { isolateText } from "./html";
 import { describePhase } from "./renderMedications";
 import type { SummaryCell, SummaryList, SummaryLists } from "./SummaryList";
 
@@ -124,7 +125,10 @@ function buildQuestionList({ source, t, formatDate }: ReportModel): SummaryList 
   return {
     title: t("report.pdf.questions.title", { date: formatDate(appointment.date) }),
     columns: [{ share: 4 }, { share: 96 }],
-    rows: appointment.questions.map((text, index) => [{ muted: `${index + 1}.` }, { text }]),
+    rows: appointment.questions.map((text, index) => [
+      { muted: `${index + 1}.` },
+      { text: isolateText(text) },
+    ]),
   };
 }
 

@@ -23,7 +23,8 @@ const CHARACTER_WIDTHS: [pattern: RegExp, widthEm: number][] = [
   [/[bdghnopquEFL]/, 0.62],
   [/[\d<>–µBPRSTZ]/, 0.66],
   [/[ACDGHKNOQUVXY]/, 0.77],
-  [/[mw%]/, 0.92],
+  [/[mw%жмфшщыю]/, 0.92],
+  [/[а-я]/, 0.66],
 ];
 const WIDE_CHARACTER_WIDTH_EM = 1.05;
 /** A character outside the Basic Multilingual Plane is usually an emoji. */

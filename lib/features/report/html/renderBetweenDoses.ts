@@ -18,7 +18,7 @@ import { renderHeading, renderName } from "./renderTable";
 
 type DoseCycle = ReportModel["doseCycles"][number];
 
-const PLOT = { left: 36, top: 16, width: CONTENT_WIDTH - 36, height: 90 };
+const PLOT = { left: 36, top: 16, width: CONTENT_WIDTH - 44, height: 90 };
 const DAY_ROW_Y = PLOT.top + PLOT.height + 14;
 const COUNT_ROW_Y = DAY_ROW_Y + 13;
 /** With more bars than this, the means are not printed and only each week is labeled. */

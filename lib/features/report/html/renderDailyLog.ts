@@ -59,6 +59,9 @@ function renderMass({ abdominalMass }: CheckIn, model: ReportModel): HtmlContent
 function listCells({ date, checkIn, stoolLog }: LoggedDay, model: ReportModel): HtmlContent[] {
   const { scoreType, t, formatDate } = model;
   const stools = checkIn ?? stoolLog;
+  // These details are optional in the stool log, so a 0 there is not an answer of "none".
+  const renderStoolDetail = (answer: "urgency" | "blood"): HtmlContent =>
+    stools && (checkIn || stools[answer] > 0) ? renderLevel(answer, stools[answer], model) : null;
   const cells = [
     `${formatWeekday(date).slice(0, 3)} ${formatDate(date)}`,
     checkIn ? renderScore(checkIn, model) : renderMuted(t("report.pdf.dailyLog.stoolLogOnly")),
@@ -67,8 +70,8 @@ function listCells({ date, checkIn, stoolLog }: LoggedDay, model: ReportModel): 
     stools?.stools,
     stools?.liquidStools,
     stools?.nightStools,
-    stools && renderLevel("urgency", stools.urgency, model),
-    stools && renderLevel("blood", stools.blood, model),
+    renderStoolDetail("urgency"),
+    renderStoolDetail("blood"),
     ...(scoreType === "HBI" ? [checkIn && renderMass(checkIn, model)] : []),
     checkIn?.energy,
   ];

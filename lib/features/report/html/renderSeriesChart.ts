@@ -61,7 +61,7 @@ export function renderSeriesChart(chart: SeriesChart): Html {
   }));
   const ticks = axis.ticks.map((tick) => renderTick(formatTick(tick), scaleY(tick), PLOT));
   return html`<div>
-    <h3><bdi>${chart.title}</bdi></h3>
+    <h3>${chart.title}</h3>
     <p class="muted">${chart.summary}</p>
     ${renderSvg(HALF_WIDTH, CHART_HEIGHT, [ticks, data, dateLabels])}
   </div>`;

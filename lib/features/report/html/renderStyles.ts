@@ -58,7 +58,7 @@ th { font-size: 10.5px; font-weight: 600; color: ${COLORS.secondaryText}; }
 .log td { border-bottom: 0; }
 .log tbody { border-bottom: 1px solid ${COLORS.rule}; }
 .log tr + tr td { padding-top: 0; }
-.note { white-space: pre-wrap; }
+.note { white-space: pre-wrap; unicode-bidi: plaintext; }
 .meter { display: inline-block; width: 90px; height: 7px; margin-right: 8px; background: ${COLORS.fill}; }
 .meter span { display: block; height: 100%; background: ${COLORS.accent}; }
 

@@ -3,8 +3,7 @@ import { renderHeading, renderMuted, renderName, renderTable } from "./renderTab
 import type { FittedList, SummaryCell } from "./SummaryList";
 
 function renderCell({ strong, text, muted }: SummaryCell): Html {
-  return html`${strong && renderName(strong)} ${text && html`<bdi>${text}</bdi>`}
-  ${muted && renderMuted(muted)}`;
+  return html`${strong && renderName(strong)} ${text} ${muted && renderMuted(muted)}`;
 }
 
 /** The visible rows, and beneath them what `describeHiddenRows` says about the others. */

@@ -109,7 +109,7 @@ function renderCustomChart({ id, name, type }: CustomSymptom, model: ReportModel
           axisOptions: { includedValues: [0, CUSTOM_SCALE_MAX] },
         }
       : {
-          title: name,
+          title: isolateText(name),
           summary: t("report.pdf.symptoms.present", { days: presentDays }),
           axisOptions: { includedValues: [0, 1] },
           formatTick: (value: number) => t(value === 1 ? "common.yes" : "common.no"),
