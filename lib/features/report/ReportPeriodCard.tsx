@@ -7,7 +7,6 @@ import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Card } from "@/lib/ui/Card";
 import { Chip } from "@/lib/ui/Chip";
 import { ChipGroup } from "@/lib/ui/ChipGroup";
-import { Column } from "@/lib/ui/Layout";
 import { Text } from "@/lib/ui/Text";
 
 import type { ReportOptions } from "./useReportOptions";
@@ -22,22 +21,20 @@ export function ReportPeriodCard({ options }: { options: ReportOptions }): React
     : undefined;
   return (
     <Card>
-      <Column gap={4}>
-        <Text variant="heading" role="heading">
-          {t("report.builder.period")}
-        </Text>
-        <ChipGroup>
-          {presets.map((candidate) => (
-            <Chip
-              key={candidate}
-              role="radio"
-              label={t(`report.builder.presets.${candidate}`)}
-              isSelected={candidate === preset}
-              onPress={() => selectPreset(candidate)}
-            />
-          ))}
-        </ChipGroup>
-      </Column>
+      <Text variant="heading" role="heading">
+        {t("report.builder.period")}
+      </Text>
+      <ChipGroup>
+        {presets.map((candidate) => (
+          <Chip
+            key={candidate}
+            role="radio"
+            label={t(`report.builder.presets.${candidate}`)}
+            isSelected={candidate === preset}
+            onPress={() => selectPreset(candidate)}
+          />
+        ))}
+      </ChipGroup>
       {preset === "custom" && (
         <>
           <DateField

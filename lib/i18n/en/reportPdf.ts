@@ -41,7 +41,7 @@ export const reportPdf = {
     lastOn: "Last on {{date}}",
     noneRecorded: "None recorded",
     noDoses: "No doses logged",
-    steroidDays: "Steroid days, 12 months",
+    steroidDays: "Steroid days, 1 year",
     courses_one: "1 course, last {{date}}",
     courses_other: "{{count}} courses, last {{date}}",
   },
