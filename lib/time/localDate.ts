@@ -69,9 +69,8 @@ export function getMonthKey(date: LocalDate): MonthKey {
 }
 
 export function addMonths(month: MonthKey, monthCount: number): MonthKey {
-  const firstDay = new Date(`${month}-01`);
-  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
-  return firstDay.toISOString().slice(0, 7);
+  const monthIndex = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + monthCount;
+  return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, "0")}`;
 }
 
 export function getMonthRange(month: MonthKey): DateRange {

@@ -33,10 +33,21 @@ function buildDailyCheckIns(dayCount: number) {
   );
 }
 
-test("startup loads the current month and the three before it", async () => {
+test("hydration waits only for the months that Home shows", async () => {
   const store = await startStore(await createSeededServices({ checkIns: buildDailyCheckIns(400) }));
 
   expect(Object.keys(store.getState().storage.collections.checkIns)).toEqual([
+    "2026-12",
+    "2027-01",
+  ]);
+});
+
+test("startup then loads the current month and the three before it", async () => {
+  const store = await startStore(await createSeededServices({ checkIns: buildDailyCheckIns(400) }));
+
+  await store.dispatch(refreshClock());
+
+  expect(Object.keys(store.getState().storage.collections.checkIns).sort()).toEqual([
     "2026-10",
     "2026-11",
     "2026-12",

@@ -1,9 +1,13 @@
+import { getEditableRange } from "@/lib/domain/checkIns/checkInDates";
+import { getRecentDoseRange } from "@/lib/domain/doses/buildMedicationStates";
+import { getComparisonWindows } from "@/lib/domain/health/compareWithBaseline";
 import { BASELINE_CHECK_IN_COUNT } from "@/lib/domain/scoring/calculateWellnessScore";
 import {
   addMonths,
   getMonthKey,
   listMonths,
   type DateRange,
+  type LocalDate,
   type MonthKey,
 } from "@/lib/time/localDate";
 
@@ -56,12 +60,12 @@ function readDocuments(): AppThunk<Promise<void>> {
 
 function readMissingMonths(
   names: readonly CollectionName[],
-  months: readonly MonthKey[],
+  getMonths: (name: CollectionName) => MonthKey[],
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { keyValueStore }) => {
     const { collections } = getState().storage;
     const reads = names.flatMap((name) =>
-      months
+      getMonths(name)
         .filter((month) => !collections[name][month])
         .map(async (month) => ({
           name,
@@ -74,19 +78,28 @@ function readMissingMonths(
   };
 }
 
-/** Reads the recent months, then older check-ins until it is known whether a baseline exists. */
-function readStartupMonths(): AppThunk<Promise<void>> {
+/** What Home shows first. The splash screen waits for this and for nothing else. */
+function getHomeRanges(today: LocalDate): Record<CollectionName, DateRange> {
+  const comparisonRange = getComparisonWindows(today).whole;
+  return {
+    checkIns: comparisonRange,
+    healthSamples: comparisonRange,
+    stoolEntries: getEditableRange(today),
+    doseEvents: getRecentDoseRange(today),
+  };
+}
+
+/** Reads the months of Home, then older check-ins until it is known whether a baseline exists. */
+function readHomeMonths(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { keyValueStore }) => {
-    const { today } = getState().clock;
-    const firstMonth = addMonths(getMonthKey(today), -PRECEDING_STARTUP_MONTH_COUNT);
-    const months = listMonths({ startDate: `${firstMonth}-01`, endDate: today });
-    await dispatch(readMissingMonths(COLLECTION_NAMES, months));
+    const ranges = getHomeRanges(getState().clock.today);
+    await dispatch(readMissingMonths(COLLECTION_NAMES, (name) => listMonths(ranges[name])));
 
     const hasBaseline = (): boolean =>
       selectLoadedCheckInCount(getState()) >= BASELINE_CHECK_IN_COUNT;
     if (hasBaseline()) return;
     for (const month of (await listStoredMonths(keyValueStore, "checkIns")).reverse()) {
-      await dispatch(readMissingMonths(["checkIns"], [month]));
+      await dispatch(readMissingMonths(["checkIns"], () => [month]));
       if (hasBaseline()) return;
     }
   };
@@ -97,7 +110,7 @@ function readStorage(): AppThunk<Promise<StorageStatus>> {
     const version = Number((await keyValueStore.getItem(SCHEMA_VERSION_KEY)) ?? SCHEMA_VERSION);
     if (version > SCHEMA_VERSION) return "newerVersion";
     if (version !== SCHEMA_VERSION) return "unreadable";
-    await Promise.all([dispatch(readDocuments()), dispatch(readStartupMonths())]);
+    await Promise.all([dispatch(readDocuments()), dispatch(readHomeMonths())]);
     const { unreadableKeys } = getState().storage;
     return unreadableKeys.includes(getDocumentKey("profile")) ? "unreadable" : "ready";
   };
@@ -126,9 +139,16 @@ export function hydrateStorage(): AppThunk<Promise<void>> {
 
 // Loads share the queue with writes, so that a slow read never replaces a newer value in Redux.
 
+/** Loads what Home needs today, then the rest of the current month and the three before it. */
 export function loadStartupMonths(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { storageQueue }) =>
-    storageQueue.enqueue(() => dispatch(readStartupMonths()));
+  return (dispatch, getState, { storageQueue }) =>
+    storageQueue.enqueue(async () => {
+      await dispatch(readHomeMonths());
+      const { today } = getState().clock;
+      const firstMonth = addMonths(getMonthKey(today), -PRECEDING_STARTUP_MONTH_COUNT);
+      const months = listMonths({ startDate: `${firstMonth}-01`, endDate: today });
+      await dispatch(readMissingMonths(COLLECTION_NAMES, () => months));
+    });
 }
 
 /** Loads the months of `range` that are not in Redux. An unreadable month stays unloaded. */
@@ -137,5 +157,5 @@ export function loadRange(
   range: DateRange,
 ): AppThunk<Promise<void>> {
   return (dispatch, _getState, { storageQueue }) =>
-    storageQueue.enqueue(() => dispatch(readMissingMonths(names, listMonths(range))));
+    storageQueue.enqueue(() => dispatch(readMissingMonths(names, () => listMonths(range))));
 }

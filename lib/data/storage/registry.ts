@@ -21,6 +21,7 @@ export const SCHEMA_VERSION = 1;
 export const KEY_PREFIX = "ebbline/";
 export const SCHEMA_VERSION_KEY = `${KEY_PREFIX}schemaVersion`;
 
+// Validation is most of startup. The lists that grow use `z.compile`, which is several times faster.
 const documentSchemas = {
   profile: profileSchema.nullable(),
   appearance: appearanceSchema,
@@ -29,8 +30,8 @@ const documentSchemas = {
   reminderSettings: reminderSettingsSchema,
   wearableLink: wearableLinkSchema.nullable(),
   tips: z.array(tipSchema),
-  labReports: z.array(labReportSchema),
-  appointments: z.array(appointmentSchema),
+  labReports: z.compile(z.array(labReportSchema)),
+  appointments: z.compile(z.array(appointmentSchema)),
   reports: z.array(reportSchema),
   trial: trialSchema.nullable(),
   premiumGrant: premiumGrantSchema.nullable(),

@@ -42,9 +42,11 @@ export function listLoadedRecords<Name extends CollectionName>(
   loadedMonths: LoadedMonths<Name>,
   range: DateRange,
 ): CollectionRecords[Name][] {
-  return listMonths(range)
-    .flatMap((month) => loadedMonths[month] ?? [])
-    .filter((record) => isInRange(record.date, range));
+  return listMonths(range).flatMap((month) => {
+    const records = loadedMonths[month] ?? [];
+    const isWholeMonth = `${month}-01` >= range.startDate && `${month}-31` <= range.endDate;
+    return isWholeMonth ? records : records.filter(({ date }) => isInRange(date, range));
+  });
 }
 
 /** Returns a new array on each call. Components use `useRecords`. */
