@@ -7,6 +7,7 @@ import { withAsyncStorageSize } from "./plugins/withAsyncStorageSize";
 import { withDataExtractionRules } from "./plugins/withDataExtractionRules";
 import { withHealthConnectAccess } from "./plugins/withHealthConnectAccess";
 import { withRestroomShortcut } from "./plugins/withRestroomShortcut";
+import { withSystemTheme } from "./plugins/withSystemTheme";
 import { COLORS } from "./lib/ui/theme/colors";
 
 const config: ExpoConfig = {
@@ -54,7 +55,8 @@ const config: ExpoConfig = {
       },
     ],
     "expo-background-task",
-    "expo-localization",
+    // The interface is English, so it is not mirrored on a right-to-left phone.
+    ["expo-localization", { supportsRTL: false }],
     "expo-mail-composer",
     // It uploads the source map of a release build, and fails that build without a token.
     ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
@@ -66,4 +68,5 @@ export default [
   withDataExtractionRules,
   withHealthConnectAccess,
   withRestroomShortcut,
+  withSystemTheme,
 ].reduce((currentConfig, applyPlugin) => applyPlugin(currentConfig), config);

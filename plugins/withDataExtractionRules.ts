@@ -1,13 +1,6 @@
-import { mkdir } from "node:fs/promises";
-import { join } from "node:path";
+import { AndroidConfig, withAndroidManifest, XML, type ConfigPlugin } from "expo/config-plugins";
 
-import {
-  AndroidConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  XML,
-  type ConfigPlugin,
-} from "expo/config-plugins";
+import { withMainFiles } from "./withMainFiles";
 
 const RESOURCE_NAME = "data_extraction_rules";
 const DOMAINS = ["root", "file", "database", "sharedpref", "external"];
@@ -24,18 +17,9 @@ export const withDataExtractionRules: ConfigPlugin = (config) => {
     application.$["android:dataExtractionRules"] = `@xml/${RESOURCE_NAME}`;
     return modConfig;
   });
-  return withDangerousMod(configWithAttribute, [
-    "android",
-    async (modConfig) => {
-      const directory = join(modConfig.modRequest.platformProjectRoot, "app/src/main/res/xml");
-      await mkdir(directory, { recursive: true });
-      await XML.writeXMLAsync({
-        path: join(directory, `${RESOURCE_NAME}.xml`),
-        xml: {
-          "data-extraction-rules": { "cloud-backup": EXCLUSIONS, "device-transfer": EXCLUSIONS },
-        },
-      });
-      return modConfig;
-    },
-  ]);
+  return withMainFiles(configWithAttribute, {
+    [`res/xml/${RESOURCE_NAME}.xml`]: XML.format({
+      "data-extraction-rules": { "cloud-backup": EXCLUSIONS, "device-transfer": EXCLUSIONS },
+    }),
+  });
 };

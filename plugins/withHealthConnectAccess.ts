@@ -1,12 +1,6 @@
-import { mkdir, writeFile } from "node:fs/promises";
-import { join } from "node:path";
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from "expo/config-plugins";
 
-import {
-  AndroidConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  type ConfigPlugin,
-} from "expo/config-plugins";
+import { withLinkActivity } from "./withLinkActivity";
 
 const HEALTH_PERMISSIONS = [
   "READ_ACTIVE_CALORIES_BURNED",
@@ -28,47 +22,6 @@ const RATIONALE_CLASS_NAME = "HealthPermissionsRationaleActivity";
 const PERMISSION_USAGE_ALIAS = "ViewPermissionUsageActivity";
 const PRIVACY_POLICY_URL = "ebbline://privacy";
 
-function buildRationaleActivitySource(packageName: string): string {
-  return `package ${packageName}
-
-import android.app.Activity
-import android.content.Intent
-import android.net.Uri
-import android.os.Bundle
-
-/** Forwards the privacy policy link of Health Connect to ${PRIVACY_POLICY_URL}. */
-class ${RATIONALE_CLASS_NAME} : Activity() {
-  override fun onCreate(savedInstanceState: Bundle?) {
-    super.onCreate(savedInstanceState)
-    val policyUri = Uri.parse("${PRIVACY_POLICY_URL}")
-    val policyIntent = Intent(Intent.ACTION_VIEW, policyUri, this, MainActivity::class.java)
-    startActivity(policyIntent.addFlags(Intent.FLAG_ACTIVITY_NEW_TASK))
-    finish()
-  }
-}
-`;
-}
-
-const withRationaleActivitySource: ConfigPlugin = (config) =>
-  withDangerousMod(config, [
-    "android",
-    async (modConfig) => {
-      const packageName = AndroidConfig.Package.getPackage(modConfig);
-      if (!packageName) throw new Error("withHealthConnectAccess requires android.package");
-      const sourceDirectory = join(
-        modConfig.modRequest.platformProjectRoot,
-        "app/src/main/java",
-        ...packageName.split("."),
-      );
-      await mkdir(sourceDirectory, { recursive: true });
-      await writeFile(
-        join(sourceDirectory, `${RATIONALE_CLASS_NAME}.kt`),
-        buildRationaleActivitySource(packageName),
-      );
-      return modConfig;
-    },
-  ]);
-
 /**
  * The library sends both rationale intents to the main activity, where they carry no URL and open
  * Home. This moves them to the rationale activity: the action through Android 13, and the alias
@@ -76,30 +29,18 @@ const withRationaleActivitySource: ConfigPlugin = (config) =>
  */
 const withRationaleActivityIntents: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
-    const activityName = `.${RATIONALE_CLASS_NAME}`;
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     const mainActivity = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
 
     mainActivity["intent-filter"] = (mainActivity["intent-filter"] ?? []).filter(
       ({ action }) => !action?.some(({ $ }) => $["android:name"] === RATIONALE_ACTION),
     );
-    application.activity = [
-      ...(application.activity ?? []).filter(({ $ }) => $["android:name"] !== activityName),
-      {
-        $: {
-          "android:name": activityName,
-          "android:exported": "true",
-          "android:theme": "@android:style/Theme.Translucent.NoTitleBar",
-        },
-        "intent-filter": [{ action: [{ $: { "android:name": RATIONALE_ACTION } }] }],
-      },
-    ];
 
     const alias = application["activity-alias"]?.find(
       ({ $ }) => $?.["android:name"] === PERMISSION_USAGE_ALIAS,
     );
     if (!alias?.$) throw new Error(`The manifest has no activity-alias ${PERMISSION_USAGE_ALIAS}`);
-    alias.$["android:targetActivity"] = activityName;
+    alias.$["android:targetActivity"] = `.${RATIONALE_CLASS_NAME}`;
     return modConfig;
   });
 
@@ -113,5 +54,9 @@ export const withHealthConnectAccess: ConfigPlugin = (config) => {
     { ...config, plugins },
     HEALTH_PERMISSIONS,
   );
-  return withRationaleActivityIntents(withRationaleActivitySource(permitted));
+  return withLinkActivity(withRationaleActivityIntents(permitted), {
+    className: RATIONALE_CLASS_NAME,
+    url: PRIVACY_POLICY_URL,
+    action: RATIONALE_ACTION,
+  });
 };

@@ -1,17 +1,16 @@
-import { mkdir, writeFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
-
 import {
   AndroidConfig,
   withAndroidManifest,
-  withDangerousMod,
   withStringsXml,
   type ConfigPlugin,
 } from "expo/config-plugins";
 
 import { RESTROOM_CARD_COLORS } from "../lib/ui/theme/restroomCardColors";
+import { withLinkActivity } from "./withLinkActivity";
+import { withMainFiles } from "./withMainFiles";
 
 const METADATA_NAME = "android.app.shortcuts";
+const ACTIVITY_CLASS_NAME = "RestroomShortcutActivity";
 const LABEL_NAME = "restroom_shortcut_label";
 
 /** A card with a medical cross, inside the safe zone of an adaptive icon. */
@@ -33,31 +32,21 @@ function buildShortcutsXml(packageName: string): string {
   return `<shortcuts xmlns:android="http://schemas.android.com/apk/res/android">
   <shortcut android:shortcutId="restroom-card" android:enabled="true"
     android:icon="@drawable/restroom_shortcut" android:shortcutShortLabel="@string/${LABEL_NAME}">
-    <intent android:action="android.intent.action.VIEW" android:data="ebbline://restroom-card"
-      android:targetPackage="${packageName}" android:targetClass="${packageName}.MainActivity" />
+    <intent android:action="android.intent.action.VIEW"
+      android:targetPackage="${packageName}" android:targetClass="${packageName}.${ACTIVITY_CLASS_NAME}" />
   </shortcut>
 </shortcuts>
 `;
 }
 
-const withShortcutFiles: ConfigPlugin = (config) =>
-  withDangerousMod(config, [
-    "android",
-    async (modConfig) => {
-      const packageName = modConfig.android?.package;
-      if (!packageName) throw new Error("withRestroomShortcut requires android.package");
-      const files = {
-        "xml/shortcuts.xml": buildShortcutsXml(packageName),
-        "drawable-anydpi-v26/restroom_shortcut.xml": ICON_XML,
-      };
-      for (const [name, content] of Object.entries(files)) {
-        const path = join(modConfig.modRequest.platformProjectRoot, "app/src/main/res", name);
-        await mkdir(dirname(path), { recursive: true });
-        await writeFile(path, content);
-      }
-      return modConfig;
-    },
-  ]);
+const withShortcutFiles: ConfigPlugin = (config) => {
+  const packageName = config.android?.package;
+  if (!packageName) throw new Error("withRestroomShortcut requires android.package");
+  return withMainFiles(config, {
+    "res/xml/shortcuts.xml": buildShortcutsXml(packageName),
+    "res/drawable-anydpi-v26/restroom_shortcut.xml": ICON_XML,
+  });
+};
 
 const withShortcutLabel: ConfigPlugin = (config) =>
   withStringsXml(config, (modConfig) => {
@@ -81,6 +70,12 @@ const withShortcutMetadata: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-/** Adds "Restroom card" to the menu that a long press on the app's icon opens. */
+/**
+ * Adds "Restroom card" to the menu that a long press on the app's icon opens. Android clears the
+ * task of a shortcut's target, so targeting the main activity would discard an open form.
+ */
 export const withRestroomShortcut: ConfigPlugin = (config) =>
-  withShortcutMetadata(withShortcutLabel(withShortcutFiles(config)));
+  withLinkActivity(withShortcutMetadata(withShortcutLabel(withShortcutFiles(config))), {
+    className: ACTIVITY_CLASS_NAME,
+    url: "ebbline://restroom-card",
+  });

@@ -1,10 +1,13 @@
 import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 
+import { COLORS } from "@/lib/ui/theme/colors";
+
 type XmlElement = { $: Record<string, string> } & Record<string, XmlElement[]>;
 
 let manifest: XmlElement;
 let application: XmlElement;
+let resources: Record<"colors" | "colorsNight" | "strings", { resources: XmlElement }>;
 let gradleProperties: Record<string, string>;
 
 // The manifest before Gradle merges those of the libraries. docs/privacy.md lists what they add.
@@ -17,6 +20,7 @@ beforeAll(() => {
   const { android } = JSON.parse(output)._internal.modResults;
   manifest = android.manifest.manifest;
   application = manifest.application![0]!;
+  resources = android;
   gradleProperties = Object.fromEntries(
     android.gradleProperties.map(({ key, value }: Record<string, string>) => [key, value]),
   );
@@ -105,5 +109,22 @@ test("the launcher activity declares the restroom card shortcut", () => {
 
   expect(launcher!["meta-data"]).toContainEqual({
     $: { "android:name": "android.app.shortcuts", "android:resource": "@xml/shortcuts" },
+  });
+});
+
+test.each([
+  ["colors", COLORS.light],
+  ["colorsNight", COLORS.dark],
+] as const)("system dialogs take the app's accent from %s", (resourceName, colors) => {
+  expect(resources[resourceName].resources.color).toContainEqual({
+    $: { name: "colorAccent" },
+    _: colors.tones.accent.text,
+  });
+});
+
+test("the layout is not mirrored on a right-to-left phone", () => {
+  expect(resources.strings.resources.string).toContainEqual({
+    $: { name: "ExpoLocalization_supportsRTL", translatable: "false" },
+    _: "false",
   });
 });
