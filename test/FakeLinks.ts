@@ -14,8 +14,10 @@ export class FakeLinks implements Links {
     this.appSettingsOpenCount += 1;
   }
 
-  async getInitialUrl(): Promise<string | null> {
-    return this.initialUrl;
+  async consumeInitialUrl(): Promise<string | null> {
+    const url = this.initialUrl;
+    this.initialUrl = null;
+    return url;
   }
 
   addUrlListener(listener: (url: string) => void): () => void {

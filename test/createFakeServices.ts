@@ -18,6 +18,7 @@ import { FakeMediaStore } from "./FakeMediaStore";
 import { FakeNotifications } from "./FakeNotifications";
 import { FakePdfPrinter } from "./FakePdfPrinter";
 import { FakeScreenWakeLock } from "./FakeScreenWakeLock";
+import { FakeSystemUi } from "./FakeSystemUi";
 
 /** One phone. Start a second store or app on the same services to simulate a restart. */
 export function createFakeServices() {
@@ -32,6 +33,7 @@ export function createFakeServices() {
     crashReporter: new FakeCrashReporter(),
     deviceInfo: {
       getLocale: () => ({ languageTag: "en-US", regionCode: "US", uses24HourClock: true }),
+      getFirstWeekdayIndex: () => 0,
       getAppVersion: () => "1.0.0",
     },
     dialogs: new FakeDialogs(),
@@ -47,6 +49,7 @@ export function createFakeServices() {
     notifications: new FakeNotifications(clock),
     pdfPrinter: new FakePdfPrinter(mediaStore),
     screenWakeLock: new FakeScreenWakeLock(),
+    systemUi: new FakeSystemUi(),
   };
 }
 

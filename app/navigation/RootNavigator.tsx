@@ -3,14 +3,12 @@ import { useMemo, type ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { useDocument } from "@/lib/features/shell/storeHooks";
-import { useServices } from "@/lib/features/shell/useServices";
 import type { Colors } from "@/lib/ui/theme/colors";
 import { useColors } from "@/lib/ui/theme/ThemeContext";
 
 import { OnboardingDetailsScreen } from "../screens/onboarding/OnboardingDetailsScreen";
 import { OnboardingScreen } from "../screens/onboarding/OnboardingScreen";
 import { StorageProblemScreen } from "../screens/privacy/StorageProblemScreen";
-import { createLinking } from "./createLinking";
 import { checkInRoutes } from "./routes/checkInRoutes";
 import { clinicRoutes, publicClinicRoutes } from "./routes/clinicRoutes";
 import { medicationRoutes } from "./routes/medicationRoutes";
@@ -23,6 +21,7 @@ import { trendRoutes } from "./routes/trendRoutes";
 import { wearableRoutes } from "./routes/wearableRoutes";
 import { Stack } from "./Stack";
 import { TabNavigator } from "./TabNavigator";
+import { useLinking } from "./useLinking";
 
 const ROUTES_BY_FIRST_ROUTE = {
   StorageProblem: <Stack.Screen name="StorageProblem" component={StorageProblemScreen} />,
@@ -55,12 +54,11 @@ function buildNavigationTheme({ scheme, background }: Colors): Theme {
 
 export function RootNavigator({ isStorageReady }: { isStorageReady: boolean }): ReactElement {
   const colors = useColors();
-  const { links } = useServices();
   const isMotionReduced = useReducedMotion();
   const readyRouteName = useDocument("profile") ? "Tabs" : "Onboarding";
   const firstRouteName = isStorageReady ? readyRouteName : "StorageProblem";
   const theme = useMemo(() => buildNavigationTheme(colors), [colors]);
-  const linking = useMemo(() => createLinking(links, firstRouteName), [links, firstRouteName]);
+  const linking = useLinking(firstRouteName);
 
   return (
     <NavigationContainer theme={theme} linking={linking}>

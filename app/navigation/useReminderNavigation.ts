@@ -1,6 +1,8 @@
 import { useEffect } from "react";
 
 import type { ReminderTarget } from "@/lib/contracts/reminder";
+import { refreshClock } from "@/lib/data/clock/refreshClock";
+import { useAppDispatch } from "@/lib/features/shell/storeHooks";
 import { useServices } from "@/lib/features/shell/useServices";
 
 import { useStackNavigation } from "./Stack";
@@ -31,9 +33,15 @@ function openTarget(navigation: Navigation, target: ReminderTarget): void {
 /** Opens the screen that a tapped reminder points to. */
 export function useReminderNavigation(): void {
   const navigation = useStackNavigation();
+  const dispatch = useAppDispatch();
   const { notifications } = useServices();
   useEffect(
-    () => notifications.addOpenListener((target) => openTarget(navigation, target)),
-    [notifications, navigation],
+    () =>
+      notifications.addOpenListener((target) => {
+        // Android delivers the tap before the foreground event, so `today` may be out of date.
+        void dispatch(refreshClock());
+        openTarget(navigation, target);
+      }),
+    [dispatch, notifications, navigation],
   );
 }

@@ -7,12 +7,14 @@ export const openedUrl = createObservable<string | null>(null);
 
 /** `?link=restroom-card` in the address bar starts the app as `ebbline://restroom-card` does. */
 export function createPreviewLinks(): Links {
+  let path = new URLSearchParams(window.location.search).get("link");
   return {
     openUrl: async (url) => openedUrl.setValue(url),
     openAppSettings: async () => openedUrl.setValue("Android settings for Ebbline"),
-    async getInitialUrl() {
-      const path = new URLSearchParams(window.location.search).get("link");
-      return path && `ebbline://${path}`;
+    async consumeInitialUrl() {
+      const url = path && `ebbline://${path}`;
+      path = null;
+      return url;
     },
     addUrlListener: () => () => undefined,
   };

@@ -54,5 +54,6 @@ export function createPreviewServices(): AppServices {
     notifications: createPreviewNotifications(),
     pdfPrinter: createPreviewPdfPrinter(),
     screenWakeLock: createPreviewScreenWakeLock(),
+    systemUi: { setTheme: () => undefined, getMessageTimeoutMs: async (timeoutMs) => timeoutMs },
   };
 }

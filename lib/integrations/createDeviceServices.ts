@@ -3,6 +3,7 @@ import type { AppServices } from "@/lib/ports/AppServices";
 import { createExpoBackupFiles } from "./backup/createExpoBackupFiles";
 import { createUnavailableBilling } from "./billing/createUnavailableBilling";
 import { createAndroidDialogs } from "./device/createAndroidDialogs";
+import { createAndroidSystemUi } from "./device/createAndroidSystemUi";
 import { createExpoAppLifecycle } from "./device/createExpoAppLifecycle";
 import { createExpoDeviceInfo } from "./device/createExpoDeviceInfo";
 import { createExpoHaptics } from "./device/createExpoHaptics";
@@ -44,5 +45,6 @@ export function createDeviceServices(): AppServices {
     notifications: createExpoNotifications(),
     pdfPrinter: createExpoPdfPrinter(),
     screenWakeLock: createExpoScreenWakeLock(),
+    systemUi: createAndroidSystemUi(),
   };
 }

@@ -18,6 +18,7 @@ import type { MediaStore } from "./MediaStore";
 import type { Notifications } from "./Notifications";
 import type { PdfPrinter } from "./PdfPrinter";
 import type { ScreenWakeLock } from "./ScreenWakeLock";
+import type { SystemUi } from "./SystemUi";
 
 /** Every outside capability. An entry point builds one and hands it to `registerApp`. */
 export type AppServices = {
@@ -41,4 +42,5 @@ export type AppServices = {
   notifications: Notifications;
   pdfPrinter: PdfPrinter;
   screenWakeLock: ScreenWakeLock;
+  systemUi: SystemUi;
 };

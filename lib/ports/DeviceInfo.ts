@@ -8,5 +8,7 @@ export type DeviceLocale = {
 
 export type DeviceInfo = {
   getLocale(): DeviceLocale;
+  /** The day that starts a week. 0 is Sunday, as in `getWeekdayIndex`. */
+  getFirstWeekdayIndex(): number;
   getAppVersion(): string;
 };

@@ -4,7 +4,10 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 type Props = { startColor: string; endColor: string };
 
-/** Fills its parent, from the top left corner toward the bottom. */
+/**
+ * Fills its parent, from the top left corner toward the bottom. It must be the first child: on
+ * Android, a negative `zIndex` would put it behind the parent's own background.
+ */
 export function GradientBackground({ startColor, endColor }: Props): ReactElement {
   const gradientId = useId();
   return (
@@ -23,5 +26,5 @@ export function GradientBackground({ startColor, endColor }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  background: { position: "absolute", inset: 0, zIndex: -1, pointerEvents: "none" },
+  background: { position: "absolute", inset: 0, pointerEvents: "none" },
 });

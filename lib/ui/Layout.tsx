@@ -19,6 +19,8 @@ export function Column({
 }: ColumnProps): ReactElement {
   return (
     <View
+      // Android flattens a layout-only view, and a live region without children announces nothing.
+      collapsable={props["aria-live"] === undefined}
       {...props}
       style={[{ rowGap: gap, columnGap: gap, alignItems: align }, isFlexible && { flex: 1 }, style]}
     />

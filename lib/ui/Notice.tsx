@@ -24,7 +24,7 @@ export function Notice({ tone, icon, title, message, children }: Props): ReactEl
   const defaultIcon = isCritical || tone === "caution" ? "alert-circle" : "information-circle";
   return (
     <Column
-      aria-live={isCritical ? "assertive" : "off"}
+      aria-live={isCritical ? "assertive" : undefined}
       style={[styles.notice, { backgroundColor: colors.tones[tone].tint }]}
     >
       <Row gap={10} align="flex-start">

@@ -2,9 +2,10 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
-import { Modal } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -16,10 +17,21 @@ import { createStyles } from "./theme/ThemeContext";
 
 type Props = { title: string; closeLabel: string; onClose: () => void; children: ReactNode };
 
+// By default, TalkBack announces the sheet, its background and its handle as three sliders.
+const UNANNOUNCED = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop {...props} {...UNANNOUNCED} appearsOnIndex={0} disappearsOnIndex={-1} />
   );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
 }
 
 /**
@@ -29,17 +41,18 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({ title, closeLabel, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView>
         <BottomSheet
-          accessible={false}
+          {...UNANNOUNCED}
           enablePanDownToClose
           topInset={insets.top + SCREEN_INSET}
           onClose={onClose}
           backdropComponent={Backdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={Background}
+          handleComponent={Handle}
         >
           <BottomSheetScrollView
             contentContainerStyle={{
@@ -63,8 +76,19 @@ export function Sheet({ title, closeLabel, onClose, children }: Props): ReactEle
 }
 
 const useStyles = createStyles((colors) => ({
-  background: { backgroundColor: colors.surface, borderRadius: RADII.tabBar },
-  handle: { backgroundColor: colors.outline },
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADII.tabBar,
+    borderTopRightRadius: RADII.tabBar,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 32,
+    height: 4,
+    margin: 10,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.outline,
+  },
   header: { marginRight: -GAP, marginBottom: -4 },
   title: { flex: 1 },
 }));

@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "./Button";
@@ -19,33 +19,43 @@ export type SnackbarMessage = {
   actions?: { label: string; onPress: () => void }[];
 };
 
-const DISPLAY_DURATION_MS = 7000;
+const DEFAULT_TIMEOUT_MS = 7000;
 
 const SnackbarContext = createContext<(message: SnackbarMessage | null) => void>(() => undefined);
 
-/** Returns the function that shows a message above the tab bar. Null hides the current one. */
+/** Returns the function that shows a message near the bottom. Null hides the current one. */
 export function useSnackbar(): (message: SnackbarMessage | null) => void {
   return useContext(SnackbarContext);
 }
 
-export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+type ProviderProps = {
+  /** Resolves to the time that this user needs to read a message and reach its buttons. */
+  getTimeoutMs: (defaultTimeoutMs: number) => Promise<number>;
+  children: ReactNode;
+};
+
+export function SnackbarProvider({ getTimeoutMs, children }: ProviderProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useSafeAreaInsets().bottom;
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
 
   useEffect(() => {
     if (!message) return;
-    const timer = setTimeout(() => setMessage(null), DISPLAY_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
+    const timer = getTimeoutMs(DEFAULT_TIMEOUT_MS).then((timeoutMs) =>
+      setTimeout(() => setMessage(null), timeoutMs),
+    );
+    return () => void timer.then(clearTimeout);
+  }, [message, getTimeoutMs]);
 
   return (
     <SnackbarContext value={setMessage}>
       {children}
       {message && (
-        <View
+        <KeyboardStickyView
           aria-live="polite"
-          style={[styles.snackbar, { bottom: insets.bottom + TAB_BAR_HEIGHT + 2 * GAP }]}
+          collapsable={false}
+          offset={{ opened: bottomInset }}
+          style={[styles.snackbar, { bottom: bottomInset + TAB_BAR_HEIGHT + 2 * GAP }]}
         >
           <Text style={styles.text}>{message.text}</Text>
           {message.actions?.map(({ label, onPress }) => (
@@ -59,7 +69,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
               }}
             />
           ))}
-        </View>
+        </KeyboardStickyView>
       )}
     </SnackbarContext>
   );

@@ -5,12 +5,18 @@ import { getForegroundColor, type ForegroundColor } from "./theme/foregroundColo
 import { useColors } from "./theme/ThemeContext";
 import { TYPOGRAPHY, type TextVariant } from "./theme/typography";
 
-type Props = TextProps & { variant?: TextVariant; color?: ForegroundColor; isCentered?: boolean };
+type Props = TextProps & {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  isCentered?: boolean;
+  "aria-live"?: "polite" | "assertive";
+};
 
 export function Text({
   variant = "body",
   color = "primary",
   isCentered = false,
+  "aria-live": liveRegion,
   style,
   ...props
 }: Props): ReactElement {
@@ -18,6 +24,8 @@ export function Text({
   return (
     <NativeText
       {...props}
+      // Unlike `View`, the native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       style={[
         TYPOGRAPHY[variant],
         { color: getForegroundColor(colors, color) },

@@ -48,6 +48,7 @@ test("the phone's own language is beneath the chosen one", async () => {
 test("the language is remembered, also before onboarding", async () => {
   const { services } = await openFromShortcut(createFakeServices());
   await chooseLanguage(/Español/);
+  services.links.initialUrl = "ebbline://restroom-card";
   await restartApp(services);
 
   expect(screen.getByRole("heading", { name: SPANISH_HEADLINE })).toBeVisible();

@@ -10,6 +10,8 @@ export function createExpoDeviceInfo(): DeviceInfo {
       const uses24HourClock = getCalendars()[0].uses24hourClock ?? true;
       return { languageTag, regionCode, uses24HourClock };
     },
+    // The library counts from 1 for Sunday.
+    getFirstWeekdayIndex: () => (getCalendars()[0].firstWeekday ?? 1) - 1,
     getAppVersion: () => Constants.expoConfig?.version ?? "",
   };
 }

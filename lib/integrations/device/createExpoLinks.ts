@@ -8,9 +8,20 @@ export function createExpoLinks(): Links {
       await Linking.openURL(url);
     },
     openAppSettings: () => Linking.openSettings(),
-    getInitialUrl: () => Linking.getInitialURL(),
+
+    // `getInitialURL` misses a link that revives a killed process: Android recreates the activity
+    // with its first intent, and React Native drops the new one while the bundle is loading.
+    async consumeInitialUrl() {
+      const url = Linking.getLinkingURL();
+      Linking.clearInitialURL();
+      return url;
+    },
+
     addUrlListener(listener) {
-      const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+      const subscription = Linking.addEventListener("url", ({ url }) => {
+        Linking.clearInitialURL();
+        listener(url);
+      });
       return () => subscription.remove();
     },
   };
