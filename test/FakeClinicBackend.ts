@@ -73,8 +73,10 @@ export class FakeClinicBackend implements ClinicBackend {
     });
   }
 
-  unlinkClinic() {
-    return this.sendRequest("unlinkClinic", () => this.removeDocuments());
+  unlinkClinic(uid: string) {
+    return this.sendRequest("unlinkClinic", (): LinkResult =>
+      uid === this.uid ? this.removeDocuments() : { status: "linkLost" },
+    );
   }
 
   async deleteAllRemote() {

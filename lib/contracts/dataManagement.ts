@@ -16,6 +16,10 @@ export const pendingDeletionSchema = z.object({
   requestedAt: instantSchema,
   /** True until the files, the emptied keys and the reminders have been removed. */
   isLocalPending: z.boolean().optional(),
+  /** The clinic link, until the server has confirmed that its documents are gone. */
+  link: z.object({ uid: z.string(), code: z.string() }).optional(),
+  /** The credential of `link` was lost. The document then stays until its notice is dismissed. */
+  isLinkOrphaned: z.boolean().optional(),
 });
 export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 

@@ -30,8 +30,9 @@ export type ClinicBackend = {
   /** Removes the link and its daily documents. */
   unlinkClinic(uid: string): Promise<LinkResult>;
   /**
-   * Removes every document of the anonymous user, then the user, then the local credential. It also
-   * succeeds when the user is already gone, and with no request when the phone never signed in.
+   * Removes every document of the anonymous user, then the user, then the local credential. With
+   * no credential it also succeeds, because that is the state after a lost response. Only
+   * `unlinkClinic` proves that a link is gone.
    */
   deleteAllRemote(): Promise<{ status: "succeeded" } | BackendFailure>;
 };

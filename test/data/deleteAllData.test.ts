@@ -9,7 +9,6 @@ import { completeOnboarding } from "@/lib/data/profile/profileThunks";
 import { saveLabReport } from "@/lib/data/records/recordThunks";
 import { getDocumentKey, SCHEMA_VERSION_KEY } from "@/lib/data/storage/registry";
 import { updateDocument } from "@/lib/data/storage/runTransaction";
-import { privacyTasks } from "@/lib/features/privacy/privacyTasks";
 
 import { buildLabReportWithFiles, createPhoneWithHistory, readStoredData } from "../backupBuilders";
 import type { FakeServices } from "../createFakeServices";
@@ -124,50 +123,6 @@ describe("work in flight brings nothing back", () => {
     await Promise.all([store.dispatch(refreshSnapshot()), store.dispatch(deleteAllData())]);
 
     expect(listRemnants(services)).toEqual(EMPTY_PHONE);
-  });
-});
-
-describe("the remote delete", () => {
-  async function deleteOffline() {
-    const services = await createPhoneWithHistory();
-    services.keyValueStore.items.set("firebase:authUser", "credential");
-    services.clinicBackend.seedLink();
-    services.clinicBackend.failure = "offline";
-    const isComplete = await (await startStore(services)).dispatch(deleteAllData());
-    return { services, isComplete };
-  }
-
-  test("offline, it is queued and only the credential is kept for it", async () => {
-    const { services, isComplete } = await deleteOffline();
-
-    expect(isComplete).toBe(false);
-    expect(listRemnants(services).items).toEqual({
-      [SCHEMA_VERSION_KEY]: "1",
-      [getDocumentKey("pendingDeletion")]: '{"requestedAt":"2027-01-10T08:30:00.000Z"}',
-      "firebase:authUser": "credential",
-    });
-  });
-
-  test("it completes in the periodic task after a restart", async () => {
-    const { services } = await deleteOffline();
-    services.clinicBackend.failure = null;
-    const store = await startStore(services);
-
-    await store.dispatch(privacyTasks.runPeriodically!());
-
-    expect(services.clinicBackend).toMatchObject({ uid: null, link: null });
-    expect(store.getState().storage.documents.pendingDeletion).toBeNull();
-  });
-
-  test("it runs although a local file cannot be removed", async () => {
-    const services = await createPhoneWithHistory();
-    services.clinicBackend.seedLink();
-    jest.spyOn(services.backupFiles, "clearCache").mockRejectedValue(new Error("EBUSY"));
-
-    const isComplete = await (await startStore(services)).dispatch(deleteAllData());
-
-    expect(isComplete).toBe(false);
-    expect(services.clinicBackend.link).toBeNull();
   });
 });
 

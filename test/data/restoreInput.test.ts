@@ -15,6 +15,7 @@ import {
   restoreBytes,
 } from "../backupBuilders";
 import { createFakeServices, type FakeServices } from "../createFakeServices";
+import { buildDoseEvent, buildMedication } from "../medicationBuilders";
 import { createSeededServices, startStore } from "../startStore";
 
 let oldPhone: FakeServices;
@@ -162,4 +163,17 @@ test("a damaged attachment fails the restore and changes nothing", async () => {
   await expect(restoreBytes(services, damagedBackup)).rejects.toMatchObject({ reason: "damaged" });
 
   expect(await readHistory(services)).toEqual(expectedHistory);
+});
+
+test("a dose on the phone that is later than the file's is found in a month that is not loaded", async () => {
+  const doseEvents = [buildDoseEvent(buildMedication(), "2026-02-03")];
+  const file = await exportBytes(await createPhoneWithHistory({ doseEvents: [] }), "json");
+
+  const source = await inspectBytes(await createPhoneWithHistory({ doseEvents }), file);
+
+  expect(source.newerEntryDate).toBe("2026-02-03");
+});
+
+test("a phone has no entry that is later than its own fresh backup", async () => {
+  expect((await inspectBytes(oldPhone, backup)).newerEntryDate).toBeNull();
 });

@@ -1,5 +1,6 @@
-import { execFileSync } from "node:child_process";
+import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import { promisify } from "node:util";
 
 import { getAuth } from "firebase-admin/auth";
 
@@ -18,11 +19,16 @@ setUpEmulators();
 
 const clinic = DEMO_CLINIC.id;
 
-function runAdminScript(...parameters: string[]) {
+/** Asynchronous, because a blocked process would reuse a connection that an emulator has closed. */
+async function runAdminScript(...parameters: string[]) {
   const npmParameters = ["run", "--silent", "admin", "--workspace", "services/functions", "--"];
-  return execFileSync("npm", [...npmParameters, ...parameters, "--project", TEST_PROJECT_ID], {
-    encoding: "utf8",
-  });
+  const { stdout } = await promisify(execFile)("npm", [
+    ...npmParameters,
+    ...parameters,
+    "--project",
+    TEST_PROJECT_ID,
+  ]);
+  return stdout;
 }
 
 async function createStaffUser(emailVerified = true) {
@@ -36,8 +42,8 @@ async function readClaims(email: string) {
 }
 
 test("a code that the script issues links a phone to the clinic that the script created", async () => {
-  runAdminScript("create-clinic", "--clinic", "north", "--name", "North Clinic");
-  const code = runAdminScript("issue-codes", "--clinic", "north");
+  await runAdminScript("create-clinic", "--clinic", "north", "--name", "North Clinic");
+  const code = await runAdminScript("issue-codes", "--clinic", "north");
 
   const { backend } = await startPhone();
   expect(await backend.redeemReferralCode(code)).toMatchObject({

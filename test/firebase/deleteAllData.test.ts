@@ -62,6 +62,38 @@ test("a repeat after a lost response and a restart succeeds", async () => {
   expect(await backend.getStoredUid()).toBeNull();
 });
 
+test("a discarded credential is reported, because its documents stay", async () => {
+  const { store, getClient, uid } = await startSharingPhone();
+  await getClient().signOut();
+
+  expect(await store.dispatch(deleteAllData())).toBe(false);
+  expect(await listDocumentsWithUid(uid)).toHaveLength(3);
+  expect(store.getState().storage.documents.pendingDeletion?.isLinkOrphaned).toBe(true);
+});
+
+test("a discarded credential is also reported after Wallet has created a new user", async () => {
+  const { store, backend, getClient } = await startSharingPhone();
+  await getClient().signOut();
+  await backend.createWalletPassLink({ language: "en", role: "patient" });
+  await store.dispatch(deleteAllData());
+
+  expect(store.getState().storage.documents.pendingDeletion?.isLinkOrphaned).toBe(true);
+});
+
+test("a lost response is not mistaken for a discarded credential", async () => {
+  const phone = await startSharingPhone();
+  jest.spyOn(phone.backend, "deleteAllRemote").mockImplementation(async () => {
+    await phone.getClient().callFunction("deleteAllRemote", {});
+    return { status: "failed" };
+  });
+  await phone.store.dispatch(deleteAllData());
+
+  const { store } = await restartPhone(phone);
+  await store.dispatch(resumeDeletion());
+
+  expect(store.getState().storage.documents.pendingDeletion).toBeNull();
+});
+
 test("a phone that only used Wallet has its user removed", async () => {
   const { store, backend, getClient } = await startPhone();
   await backend.createWalletPassLink({ language: "en", role: "patient" });

@@ -88,13 +88,13 @@ function createArchiveSource(
   assertWithinLimit("tooManyEntries", attachments.length + 1, MAX_ARCHIVE_ENTRY_COUNT);
 
   return createZipSource([
-    { name: EXPORT_ENTRY_NAME, readChunks: jsonSource, isCompressible: true },
+    { name: EXPORT_ENTRY_NAME, readChunks: jsonSource },
     ...attachments.map((attachment, index) => {
       const readChunks: ChunkSource = (consumeChunk) => {
         reportProgress((index + 1) / (attachments.length + 1));
         return createFileSource(files, attachment)(consumeChunk);
       };
-      return { name: attachment.path, readChunks, isCompressible: false };
+      return { name: attachment.path, readChunks };
     }),
   ]);
 }

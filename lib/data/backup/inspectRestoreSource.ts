@@ -6,12 +6,14 @@ import {
 import { listAttachmentPaths } from "@/lib/domain/backup/attachmentPaths";
 import type { Snapshot } from "@/lib/domain/backup/snapshotRetention";
 import type { BackupFiles, PickedFile } from "@/lib/ports/BackupFiles";
+import type { LocalDate } from "@/lib/time/localDate";
 
-import type { AppThunk } from "../store";
+import type { AppThunk, ThunkContext } from "../store";
 import { listStoredAttachments } from "./attachmentCleanup";
 import { assertWithinLimit, BackupError } from "./backupErrors";
 import { STAGING_DIRECTORY } from "./directories";
 import type { ExportFile } from "./exportFile";
+import { findNewerEntryDate } from "./findNewerEntryDate";
 import { parseExportFile } from "./parseExportFile";
 import { getSnapshotPath } from "./recoverySnapshots";
 import { writeFileAtomically } from "./writeFileAtomically";
@@ -35,6 +37,8 @@ export type RestoreSource = SourceContent & {
   snapshot: Snapshot | null;
   /** Attachments that are neither in the file nor on this phone. */
   missingAttachmentCount: number;
+  /** The last day with an entry on this phone that is later than the file's. */
+  newerEntryDate: LocalDate | null;
 };
 
 async function readJson(files: BackupFiles, path: string): Promise<ExportFile> {
@@ -66,10 +70,11 @@ async function readArchive(files: BackupFiles, path: string): Promise<SourceCont
 }
 
 async function inspectPath(
-  files: BackupFiles,
+  context: ThunkContext,
   path: string,
   snapshot: Snapshot | null,
 ): Promise<RestoreSource> {
+  const files = context.backupFiles;
   const { exportFile, archive } = (await hasZipSignature(files, path))
     ? await readArchive(files, path)
     : { exportFile: await readJson(files, path), archive: null };
@@ -77,23 +82,29 @@ async function inspectPath(
   const missingPaths = listAttachmentPaths(exportFile.data).filter(
     (attachmentPath) => !storedPaths.has(attachmentPath) && !archive?.entries.has(attachmentPath),
   );
-  return { exportFile, archive, snapshot, missingAttachmentCount: missingPaths.length };
+  return {
+    exportFile,
+    archive,
+    snapshot,
+    missingAttachmentCount: missingPaths.length,
+    newerEntryDate: await findNewerEntryDate(context, exportFile.data),
+  };
 }
 
 /** Judges the file by its content. It keeps a private copy until `clearStagingDirectory`. */
 export function inspectPickedFile(pickedFile: PickedFile): AppThunk<Promise<RestoreSource>> {
-  return (_dispatch, _getState, { backupFiles, transferQueue }) =>
-    transferQueue.enqueue(async () => {
+  return (_dispatch, _getState, context) =>
+    context.transferQueue.enqueue(async () => {
       assertWithinLimit("archiveTooLarge", pickedFile.byteCount ?? 0, MAX_ARCHIVE_BYTE_COUNT);
-      await backupFiles.removePath(STAGING_DIRECTORY);
+      await context.backupFiles.removePath(STAGING_DIRECTORY);
       await pickedFile.copyTo(PICKED_PATH);
-      return inspectPath(backupFiles, PICKED_PATH, null);
+      return inspectPath(context, PICKED_PATH, null);
     });
 }
 
 export function inspectSnapshot(snapshot: Snapshot): AppThunk<Promise<RestoreSource>> {
-  return (_dispatch, _getState, { backupFiles, transferQueue }) =>
-    transferQueue.enqueue(() => inspectPath(backupFiles, getSnapshotPath(snapshot), snapshot));
+  return (_dispatch, _getState, context) =>
+    context.transferQueue.enqueue(() => inspectPath(context, getSnapshotPath(snapshot), snapshot));
 }
 
 export function clearStagingDirectory(): AppThunk<Promise<void>> {

@@ -1,4 +1,5 @@
 import type { PendingDeletion } from "@/lib/contracts/dataManagement";
+import type { LinkResult } from "@/lib/ports/ClinicBackend";
 import { toInstant } from "@/lib/time/zonedTime";
 
 import {
@@ -9,18 +10,16 @@ import {
 import { EXPORT_DIRECTORY, RECOVERY_DIRECTORY, STAGING_DIRECTORY } from "../backup/directories";
 import { listAppKeys, replaceStorage } from "../backup/replaceStorage";
 import { reloadStorage } from "../storage/loadStorage";
-import { DEFAULT_DOCUMENTS, getDocumentKey, SCHEMA_VERSION_KEY } from "../storage/registry";
-import { runTransaction } from "../storage/runTransaction";
+import {
+  DEFAULT_DOCUMENTS,
+  getDocumentKey,
+  SCHEMA_VERSION_KEY,
+  type Documents,
+} from "../storage/registry";
 import type { AppThunk } from "../store";
+import { isDeletionRunning, updatePendingDeletion } from "./pendingDeletion";
 
 const RETAINED_KEYS = [SCHEMA_VERSION_KEY, getDocumentKey("pendingDeletion")];
-
-function storePendingDeletion(value: PendingDeletion | null): AppThunk<Promise<void>> {
-  return runTransaction(
-    (transaction) => transaction.updateDocument("pendingDeletion", () => value),
-    { allowsMissingProfile: true },
-  );
-}
 
 /** After a failed attempt the user may have started again, so it spares whatever is in use. */
 function removeLocalRemnants(): AppThunk<Promise<void>> {
@@ -42,12 +41,14 @@ function removeLocalRemnants(): AppThunk<Promise<void>> {
 }
 
 /** Resolves to false when it has to be repeated. */
-function completeLocalDeletion({ requestedAt }: PendingDeletion): AppThunk<Promise<boolean>> {
+function completeLocalDeletion(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { crashReporter }) => {
     if (!selectAreReferencesKnown(getState())) return false;
     try {
       await dispatch(removeLocalRemnants());
-      await dispatch(storePendingDeletion({ requestedAt }));
+      await dispatch(
+        updatePendingDeletion(({ isLocalPending: _isPending, ...deletion }) => deletion),
+      );
       return true;
     } catch (error) {
       crashReporter.reportError(error);
@@ -56,19 +57,49 @@ function completeLocalDeletion({ requestedAt }: PendingDeletion): AppThunk<Promi
   };
 }
 
+/**
+ * A missing credential means either that the user is deleted or that Firebase Auth discarded it.
+ * So the link is removed, and that is stored, before the request that deletes the user.
+ */
+function completeRemoteDeletion({ link }: PendingDeletion): AppThunk<Promise<LinkResult>> {
+  return async (dispatch, _getState, { clinicBackend }) => {
+    if (!link) return clinicBackend.deleteAllRemote();
+    const linkResult = await clinicBackend.unlinkClinic(link.uid);
+    if (linkResult.status === "succeeded") {
+      await dispatch(updatePendingDeletion(({ link: _link, ...deletion }) => deletion));
+    } else if (linkResult.status !== "linkLost") return linkResult;
+    const userResult = await clinicBackend.deleteAllRemote();
+    return userResult.status === "succeeded" ? linkResult : userResult;
+  };
+}
+
 /** Does what remains of a pending deletion. It stays pending until both parts have succeeded. */
 export function resumeDeletion(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { clinicBackend, transferQueue }) => {
-    if (!getState().storage.documents.pendingDeletion) return;
+  return async (dispatch, getState, { transferQueue }) => {
+    if (!isDeletionRunning(getState().storage.documents.pendingDeletion)) return;
     await transferQueue.enqueue(async () => {
       const { pendingDeletion } = getState().storage.documents;
-      if (!pendingDeletion) return;
+      if (!isDeletionRunning(pendingDeletion)) return;
       const isLocalComplete =
-        !pendingDeletion.isLocalPending || (await dispatch(completeLocalDeletion(pendingDeletion)));
-      const { status } = await clinicBackend.deleteAllRemote();
-      if (isLocalComplete && status === "succeeded") await dispatch(storePendingDeletion(null));
+        !pendingDeletion.isLocalPending || (await dispatch(completeLocalDeletion()));
+      const { status } = await dispatch(completeRemoteDeletion(pendingDeletion));
+      if (!isLocalComplete) return;
+      if (status === "succeeded") await dispatch(updatePendingDeletion(() => null));
+      if (status === "linkLost") {
+        await dispatch(
+          updatePendingDeletion((deletion) => ({ ...deletion, isLinkOrphaned: true })),
+        );
+      }
     });
   };
+}
+
+function buildPendingDeletion(
+  { clinicLink, pendingDeletion }: Documents,
+  now: number,
+): PendingDeletion {
+  const link = clinicLink ? { uid: clinicLink.uid, code: clinicLink.code } : pendingDeletion?.link;
+  return { requestedAt: toInstant(now), isLocalPending: true, link };
 }
 
 /**
@@ -82,7 +113,7 @@ export function deleteAllData(): AppThunk<Promise<boolean>> {
     const { clock, crashReporter, keyValueStore, storageQueue, transferQueue } = context;
     await transferQueue.enqueue(() =>
       storageQueue.enqueue(async () => {
-        const pendingDeletion = { requestedAt: toInstant(clock.getNow()), isLocalPending: true };
+        const pendingDeletion = buildPendingDeletion(getState().storage.documents, clock.getNow());
         await replaceStorage(keyValueStore, { ...DEFAULT_DOCUMENTS, pendingDeletion }, []);
         await dispatch(reloadStorage());
       }),

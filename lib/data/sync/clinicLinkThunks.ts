@@ -3,6 +3,7 @@ import { EMPTY_SYNC_QUEUE, type ClinicLink } from "@/lib/contracts/clinicLink";
 import { clearRetry } from "@/lib/domain/sync/syncQueue";
 
 import { readClock } from "../clock/clockSlice";
+import { isDeletionRunning } from "../deletion/pendingDeletion";
 import { runTransaction } from "../storage/runTransaction";
 import type { AppThunk } from "../store";
 import { runLinkTransaction } from "./linkTransactions";
@@ -15,7 +16,7 @@ function storeLink(remoteLink: RemoteLink, active: boolean): AppThunk<Promise<vo
     dispatch(
       runTransaction(async (transaction) => {
         // Delete All Data began during the request, and is about to remove this link.
-        if (await transaction.readDocument("pendingDeletion")) return;
+        if (isDeletionRunning(await transaction.readDocument("pendingDeletion"))) return;
         const linkDate = readClock(clock).today;
         const link = { ...remoteLink, active, isActiveChangePending: !active, linkDate };
         await transaction.updateDocument("clinicLink", () => link);

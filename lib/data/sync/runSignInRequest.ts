@@ -1,6 +1,7 @@
 import type { BackendFailure, ClinicBackend } from "@/lib/ports/ClinicBackend";
 
 import { resumeDeletion } from "../deletion/deleteAllData";
+import { isDeletionRunning } from "../deletion/pendingDeletion";
 import { updateProfile } from "../profile/profileThunks";
 import type { AppThunk } from "../store";
 
@@ -14,12 +15,14 @@ export function runSignInRequest<Result>(
   sendRequest: (backend: ClinicBackend) => Promise<Result>,
 ): AppThunk<Promise<Result | SignInFailure>> {
   return async (dispatch, getState, { clinicBackend }) => {
-    if (getState().storage.documents.pendingDeletion) await dispatch(resumeDeletion());
-    if (getState().storage.documents.pendingDeletion) return { status: "deletionPending" };
+    const isDeleting = (): boolean =>
+      isDeletionRunning(getState().storage.documents.pendingDeletion);
+    await dispatch(resumeDeletion());
+    if (isDeleting()) return { status: "deletionPending" };
     const result = await sendRequest(clinicBackend);
     const uid = await clinicBackend.getStoredUid();
-    const { profile, pendingDeletion } = getState().storage.documents;
-    if (uid && profile && !pendingDeletion && profile.deviceId !== uid) {
+    const { profile } = getState().storage.documents;
+    if (uid && profile && !isDeleting() && profile.deviceId !== uid) {
       await dispatch(updateProfile({ deviceId: uid }));
     }
     return result;

@@ -16,8 +16,8 @@ type Props = { source: RestoreSource; hasCurrentData: boolean };
 
 export function RestoreReview({ source, hasCurrentData }: Props): ReactElement {
   const t = useTranslate();
-  const storage = useAppSelector((state) => state.storage);
-  const model = buildRestoreModel({ source, storage, timeZone: useTimeZone() }, t);
+  const documents = useAppSelector((state) => state.storage.documents);
+  const model = buildRestoreModel({ source, documents, timeZone: useTimeZone() }, t);
   return (
     <>
       <SummaryCard icon="archive" title={model.title} subtitle={model.subtitle}>

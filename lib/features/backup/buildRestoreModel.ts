@@ -1,6 +1,6 @@
 import { getRetainedWearableLink } from "@/lib/data/backup/buildRestoredDocuments";
 import type { RestoreSource } from "@/lib/data/backup/inspectRestoreSource";
-import type { StorageState } from "@/lib/data/storage/storageSlice";
+import type { Documents } from "@/lib/data/storage/registry";
 import { formatDateRange, formatFullDate } from "@/lib/i18n/format";
 import type { Translate } from "@/lib/i18n/translate";
 import { getEarlierDate, getLaterDate, type DateRange } from "@/lib/time/localDate";
@@ -17,7 +17,7 @@ export type RestoreModel = {
   notes: string[];
 };
 
-type RestoreModelInput = { source: RestoreSource; storage: StorageState; timeZone: string };
+type RestoreModelInput = { source: RestoreSource; documents: Documents; timeZone: string };
 
 function findDateRange(records: readonly { date: string }[]): DateRange | null {
   if (records.length === 0) return null;
@@ -31,33 +31,33 @@ function getSourceKind({ snapshot, archive }: RestoreSource): "snapshot" | "back
 }
 
 export function buildRestoreModel(
-  { source, storage, timeZone }: RestoreModelInput,
+  { source, documents, timeZone }: RestoreModelInput,
   t: Translate,
 ): RestoreModel {
-  const { exportFile, missingAttachmentCount } = source;
+  const { exportFile, missingAttachmentCount, newerEntryDate } = source;
   const { profile, checkIns, healthSamples } = exportFile.data;
-  const { clinicLink } = storage.documents;
+  const { clinicLink, wearableLink } = documents;
   const range = findDateRange(checkIns);
-  const currentRange = findDateRange(Object.values(storage.collections.checkIns).flat());
   const exportDate = toLocalDate(Date.parse(exportFile.exportedAt), timeZone);
 
   const warnings: string[] = [];
-  if (currentRange && currentRange.endDate > (range?.endDate ?? "")) {
-    const date = formatFullDate(currentRange.endDate);
-    warnings.push(t("backup.restore.notes.newerCheckIn", { date }));
+  if (newerEntryDate) {
+    warnings.push(t("backup.restore.notes.newerEntries", { date: formatFullDate(newerEntryDate) }));
   }
   if (missingAttachmentCount > 0) {
     warnings.push(t("backup.restore.notes.missingAttachments", { count: missingAttachmentCount }));
   }
 
   const notes = [t("backup.restore.notes.reminders")];
-  const hasWearable = healthSamples.length > 0 || storage.documents.wearableLink !== null;
-  if (hasWearable && !getRetainedWearableLink(storage.documents, profile)) {
+  const hasWearable = healthSamples.length > 0 || wearableLink !== null;
+  if (hasWearable && !getRetainedWearableLink(documents, profile)) {
     notes.push(t("backup.restore.notes.wearable"));
   }
-  if (clinicLink) {
-    notes.push(t("backup.restore.notes.clinicPaused", { clinicName: clinicLink.clinicName }));
-  }
+  notes.push(
+    clinicLink
+      ? t("backup.restore.notes.clinicPaused", { clinicName: clinicLink.clinicName })
+      : t("backup.restore.notes.clinicUnlinked"),
+  );
   notes.push(t("backup.restore.notes.plan"));
 
   return {

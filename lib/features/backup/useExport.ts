@@ -1,16 +1,8 @@
 import { useEffect, useState } from "react";
 
-import {
-  createExport,
-  recordBackup,
-  type CreatedExport,
-  type ExportKind,
-} from "@/lib/data/backup/createExport";
-import { useTranslate } from "@/lib/i18n/useTranslate";
+import { createExport, type CreatedExport, type ExportKind } from "@/lib/data/backup/createExport";
 
 import { useAppDispatch } from "../shell/storeHooks";
-import { useAction, type Action } from "../shell/useAction";
-import { useSaveFeedback } from "../shell/useSaveFeedback";
 import { useServices } from "../shell/useServices";
 
 type ExportState =
@@ -57,37 +49,4 @@ export function useExport(kind: ExportKind): { state: ExportState; retryExport: 
   }
 
   return { state, retryExport };
-}
-
-type DeliveryMethod = "saveFile" | "shareFile";
-
-/** Hands the file to a directory or another app, and calls `onSaved` when a save is certain. */
-export function useExportDelivery(
-  kind: ExportKind,
-  onSaved: () => void,
-): Action<[CreatedExport, DeliveryMethod]> {
-  const t = useTranslate();
-  const dispatch = useAppDispatch();
-  const { fileSharing } = useServices();
-  const showSaveFeedback = useSaveFeedback();
-  const [refusal, setRefusal] = useState<string>();
-
-  const action = useAction(
-    async ({ path, mimeType, exportFile }: CreatedExport, method: DeliveryMethod) => {
-      setRefusal(undefined);
-      const result = await fileSharing[method]({ path, mimeType });
-      if (result === "cancelled") return;
-      if (result === "alreadyExists" || result === "fileMissing") {
-        setRefusal(t(`backup.export.${result}`));
-        return;
-      }
-      if (kind === "backup") await dispatch(recordBackup(exportFile.exportedAt));
-      if (result === "saved") {
-        showSaveFeedback({ text: t(`backup.export.${kind}.saved`) });
-        onSaved();
-      }
-    },
-    { showsErrorInline: true, describeError: () => t("backup.export.deliveryFailed") },
-  );
-  return { ...action, errorMessage: action.errorMessage ?? refusal };
 }

@@ -47,12 +47,18 @@ export const backup = {
     },
     keepOpen: "Keep Ebbline open. Years of records and photos can take a few minutes.",
     share: "Share or send",
+    shareQuestion: {
+      title: "Did you send the backup?",
+      message: "Ebbline can’t tell whether the other app saved or sent it.",
+      confirm: "Yes, it’s sent",
+      cancel: "Not yet",
+    },
     save: "Save to a folder",
     missingAttachments_one: "{{count}} photo or PDF is no longer on this phone, so it is left out.",
     missingAttachments_other:
       "{{count}} photos or PDFs are no longer on this phone, so they are left out.",
     failedTitle: "The file could not be made",
-    failed: "Check that your phone has free space, then try again. Your records are unchanged.",
+    failed: "Check that your phone has free space, then try again. The records are unchanged.",
     tooLarge:
       "It would be over a limit for restoring: {{jsonLimit}} MB of records, {{archiveLimit}} GB in all, or {{entryLimit}} files. Delete photos or reports that you no longer need, then try again.",
     deliveryFailed: "The file could not be saved there. Try another place.",
@@ -61,13 +67,13 @@ export const backup = {
   },
   restore: {
     title: "Restore",
-    heading: "Bring your records back",
+    heading: "Bring the records back",
     introduction:
       "Choose an Ebbline backup (.zip) or export (.json). You will see what it holds before anything changes.",
     chooseFile: "Choose a file",
     chooseAnother: "Choose another file",
     reading: "Reading the file…",
-    restoring: "Restoring your records",
+    restoring: "Restoring the records",
     restoringHint: "If this is interrupted, the data on this phone stays as it was.",
     action: "Restore",
     replaceAction: "Replace and restore",
@@ -80,17 +86,15 @@ export const backup = {
     checkInRange: "Check-ins: {{range}}",
     snapshots: {
       title: "On this phone",
-      hint: "Ebbline keeps a private copy of your records in case its storage fails. It does not replace a backup, because it is lost with the phone.",
-      hint_caregiver:
-        "Ebbline keeps a private copy of the records in case its storage fails. It does not replace a backup, because it is lost with the phone.",
+      hint: "Ebbline keeps a private copy of the records in case its storage fails. It does not replace a backup, because it is lost with the phone.",
       recordCount_one: "{{value}} record",
       recordCount_other: "{{value}} records",
       partial: "{{records}} · incomplete",
     },
     notes: {
       replaces: "This replaces everything now in Ebbline on this phone. Nothing is merged.",
-      newerCheckIn:
-        "This phone has check-ins up to {{date}}, which is later than this file. They will be lost.",
+      newerEntries:
+        "This phone has later entries than this file, up to {{date}}. They will be lost.",
       missingAttachments_one:
         "{{count}} photo or PDF is neither in this file nor on this phone. Its record is restored without it.",
       missingAttachments_other:
@@ -98,7 +102,8 @@ export const backup = {
       reminders: "Reminders are set again from the restored medicines and appointments.",
       wearable: "Link the watch again in Settings to see its readings.",
       clinicPaused: "Sync with {{clinicName}} is paused until you turn it on again.",
-      plan: "Premium and clinic links are never part of a restore.",
+      clinicUnlinked: "A clinic link stays with its phone. To link this one, ask for a new code.",
+      plan: "Premium is not in the file. On a new phone, restore the purchase in Your plan.",
     },
     confirm: {
       title: "Replace the data on this phone?",

@@ -77,7 +77,7 @@ export const privacy = {
       records: "The profile, check-ins, medicines, doses and watch data",
       files: "Lab reports, appointments, photos, reports and recovery copies",
       reminders: "All reminders, and the link to the watch",
-      remote: "The clinic link and everything synced to it",
+      remote: "This phone’s clinic link, and the days that the clinic received from it",
     },
     remainingTitle: "What Ebbline can’t delete",
     remaining: {
@@ -107,6 +107,12 @@ export const privacy = {
       title: "Deleted from this phone",
       message:
         "Deleting the data on the server is queued. It finishes by itself once Ebbline can connect, so keep the app installed until this message is gone.",
+    },
+    orphanedLink: {
+      title: "The clinic may still have data",
+      message:
+        "Everything on this phone is deleted. But the server no longer recognizes this phone, so the days sent to the clinic could not be erased. Ask the clinic to remove the link with code {{code}}.",
+      action: "I’ve noted the code",
     },
   },
   storageProblem: {

@@ -102,7 +102,6 @@ export function createClinicBackend({
     async deleteAllRemote() {
       if ((await keyValueStore.getItem(UID_KEY)) === null) return SUCCEEDED;
       return sendRequest(async (client) => {
-        // The function removes the user last, so a user who is gone has no documents.
         if (await client.getSignedInUid()) await client.callFunction("deleteAllRemote", {});
         await client.signOut();
         await keyValueStore.multiRemove([UID_KEY]);

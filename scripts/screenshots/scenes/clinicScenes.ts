@@ -1,29 +1,62 @@
 import { DEMO_CODES } from "@/dev/firebase/demoClinic";
-import { seedDevEmulators } from "@/dev/firebase/seedDevEmulators";
-import firebaseConfig from "@/firebase.json";
 
 import type { PreviewDriver } from "../../preview/PreviewDriver";
+import { runWithDevEmulators } from "../runWithDevEmulators";
 import type { Scene } from "../Scene";
 
 const SAMPLE = "Crohn’s on a biologic";
-
-function areEmulatorsRunning(): Promise<boolean> {
-  const { host, port } = firebaseConfig.emulators.firestore;
-  return fetch(`http://${host}:${port}`).then(
-    () => true,
-    () => false,
-  );
-}
 
 async function submitCode(app: PreviewDriver, code: string): Promise<void> {
   await app.enterText("Code from the clinic", code);
   await app.pressButton("Link clinic");
 }
 
+/** What Firebase Auth does when the server refuses its check at startup. */
+async function discardCredential({ page }: PreviewDriver): Promise<void> {
+  await page.evaluate(() => localStorage.removeItem("firebase:authUser:emulator:[DEFAULT]"));
+  await page.reload();
+}
+
 async function chooseLanguage(app: PreviewDriver, name: RegExp): Promise<void> {
   await app.pressButton(/^Card language/);
   await app.pressRole("radio", name);
 }
+
+const captureLinkStates: Scene["run"] = async (app, capture) => {
+  await app.openSetting("Clinic sync");
+  await app.pressButton("Agree and enter code");
+  await submitCode(app, DEMO_CODES.expired);
+  await app.waitForText(/has expired/);
+  await submitCode(app, DEMO_CODES.valid[0]);
+  await app.waitForText(/^Today, /);
+  await capture("synced");
+  await app.pressDevControl("switch", "Offline");
+  await app.pressDevControl("button", "+7 days");
+  await capture("waiting");
+  await app.pressRole("switch", /^Send daily summaries/);
+  await capture("paused");
+  await app.pressButton("Unlink clinic");
+  await app.pressButton("Unlink");
+  await capture("unlinking");
+  await app.pressDevControl("switch", "Offline");
+  await app.waitForText("Agree and enter code");
+
+  await app.pressButton("Agree and enter code");
+  await submitCode(app, DEMO_CODES.valid[1]);
+  await app.waitForText(/^Today, /);
+  await discardCredential(app);
+  await app.pressDevControl("button", "+7 days");
+  await app.openSetting("Clinic sync");
+  await app.waitForText("This link has ended");
+  await capture("lost");
+  await app.pressButton("Back");
+  await app.pressButton(/^Privacy & Data/);
+  await app.pressButton(/^Delete All Data/);
+  await app.enterText("Type DELETE to confirm", "DELETE");
+  await app.pressButton("Delete everything");
+  await app.waitForText("The clinic may still have data");
+  await capture("orphaned");
+};
 
 export const clinicScenes: Scene[] = [
   {
@@ -68,28 +101,6 @@ export const clinicScenes: Scene[] = [
   {
     name: "clinic-link",
     sample: SAMPLE,
-    async run(app, capture) {
-      if (!(await areEmulatorsRunning())) {
-        return console.warn("Skipped clinic-link, which needs `npm run dev:emulators`");
-      }
-      await seedDevEmulators();
-      await app.openSetting("Clinic sync");
-      await app.pressButton("Agree and enter code");
-      await submitCode(app, DEMO_CODES.expired);
-      await app.waitForText(/has expired/);
-      await submitCode(app, DEMO_CODES.valid[0]);
-      await app.waitForText(/^Today, /);
-      await capture("synced");
-      await app.pressDevControl("switch", "Offline");
-      await app.pressDevControl("button", "+7 days");
-      await capture("waiting");
-      await app.pressRole("switch", /^Send daily summaries/);
-      await capture("paused");
-      await app.pressButton("Unlink clinic");
-      await app.pressButton("Unlink");
-      await capture("unlinking");
-      await app.pressDevControl("switch", "Offline");
-      await app.waitForText("Agree and enter code");
-    },
+    run: (app, capture) => runWithDevEmulators(() => captureLinkStates(app, capture)),
   },
 ];
