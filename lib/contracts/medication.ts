@@ -65,6 +65,8 @@ export const doseEventSchema = z.object({
   actedAt: instantSchema.optional(),
   /** The local date of `actedAt`. It differs from `date` for a late or early dose. */
   actedDate: localDateSchema.optional(),
+  /** The local time of `actedAt`, which stays as it was after a change of time zone. */
+  actedTime: localTimeSchema.optional(),
   snoozedUntil: instantSchema.optional(),
   injectionSite: z.string().max(40).optional(),
   /** True once the user has chosen whether this late or early dose moves the later ones. */

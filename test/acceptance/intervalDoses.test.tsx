@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import { recordDoses } from "@/lib/data/doses/doseThunks";
 import { buildStepPhases } from "@/lib/domain/doses/buildStepPhases";
@@ -10,28 +10,45 @@ import { createSeededServices, startStore } from "@/test/startStore";
 const adalimumab = buildBiologic();
 const firstInjection = buildDoseEvent(adalimumab, "2027-01-04");
 
-describe("infliximab that was due on 04-19, on 04-26", () => {
-  const infliximab = buildBiologic({
-    name: "Infliximab",
-    phases: buildStepPhases(
-      buildIntervalPhase({ startDate: "2027-01-11", intervalDays: 56, times: ["10:00"] }),
-      [{ dose: 400, dayCount: 14 }, { dose: 400, dayCount: 28 }, { dose: 400 }],
-    ),
+const infliximab = buildBiologic({
+  name: "Infliximab",
+  phases: buildStepPhases(
+    buildIntervalPhase({ startDate: "2027-01-11", intervalDays: 56, times: ["10:00"] }),
+    [{ dose: 400, dayCount: 14 }, { dose: 400, dayCount: 28 }, { dose: 400 }],
+  ),
+});
+
+describe("during the induction of infliximab", () => {
+  const options = { doseEvents: [buildDoseEvent(infliximab, "2027-01-11")], date: "2027-01-18" };
+
+  test("the card gives the regular interval, not the wait after the next dose", async () => {
+    await openMeds([infliximab], options);
+    expect(screen.getByText("Biologic · induction, then every 8 weeks")).toBeOnTheScreen();
   });
+
+  test("the countdown measures the wait since the last dose", async () => {
+    await openMeds([infliximab], options);
+    const bar = screen.getByLabelText("In 7 days", { includeHiddenElements: true });
+    expect(bar).toHaveAccessibilityValue({ now: 50 });
+  });
+});
+
+describe("infliximab that was due on 04-19, on 04-26", () => {
   const doseEvents = ["2027-01-11", "2027-01-25", "2027-02-22"].map((date) =>
     buildDoseEvent(infliximab, date),
   );
 
-  async function recordLate(answer = "Today") {
+  async function recordLate(answers = ["Today"]) {
     const app = await openMeds([infliximab], { doseEvents, date: "2027-04-26" });
-    app.services.dialogs.queueAnswers(answer);
+    app.services.dialogs.queueAnswers(...answers);
     await pressButton("Taken: Infliximab, 10:00");
     return app;
   }
 
   test("is still listed under Today as overdue", async () => {
     await openMeds([infliximab], { doseEvents, date: "2027-04-26" });
-    expect(screen.getByText("400 mg · 7 days overdue")).toBeOnTheScreen();
+    const row = screen.getByRole("button", { name: "Infliximab" });
+    expect(within(row).getByText("7 days overdue")).toBeOnTheScreen();
   });
 
   test("is one taken dose and none missed once it is given", async () => {
@@ -54,9 +71,14 @@ describe("infliximab that was due on 04-19, on 04-26", () => {
   });
 
   test("raises no question when it was given on time and only recorded late", async () => {
-    await recordLate("On Apr 19");
+    await recordLate(["An earlier day", "2027-04-19"]);
     expect(screen.getByText("Next: Mon, Jun 14")).toBeOnTheScreen();
     expect(screen.queryByText(/days late/)).toBeNull();
+  });
+
+  test("can be recorded for a day between then and today", async () => {
+    await recordLate(["An earlier day", "2027-04-23"]);
+    expect(screen.getByText("Infliximab was taken 4 days late")).toBeOnTheScreen();
   });
 
   test("raises the question on Home after it was recorded with no screen mounted", async () => {
@@ -67,6 +89,12 @@ describe("infliximab that was due on 04-19, on 04-26", () => {
     await startApp(services);
     expect(screen.getByText("Infliximab was taken 7 days late")).toBeOnTheScreen();
   });
+});
+
+test("a 12-week infusion stays overdue until the day before the next one", async () => {
+  const medication = buildBiologic({ phases: [buildIntervalPhase({ intervalDays: 84 })] });
+  await openMeds([medication], { date: "2027-03-28" });
+  expect(screen.getAllByText("83 days overdue")).not.toHaveLength(0);
 });
 
 test("an evening injection that is recorded just past midnight raises no question", async () => {

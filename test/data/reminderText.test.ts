@@ -1,6 +1,6 @@
 import { updateProfile } from "@/lib/data/profile/profileThunks";
 import { updateReminderSettings } from "@/lib/data/reminders/reminderThunks";
-import { buildBiologic, buildMedication } from "@/test/medicationBuilders";
+import { buildBiologic, buildIntervalPhase, buildMedication } from "@/test/medicationBuilders";
 import {
   CHECK_IN_AT_20,
   flushPromises,
@@ -32,6 +32,18 @@ test("daily doses at the same time share one reminder, which gives their count",
   const [first, second] = await notifications.listScheduled();
   expect(first).toMatchObject({ title: "Time for your 2 doses", body: "Due Mon, Jan 11 at 08:00" });
   expect(second?.target).toMatchObject({ date: "2027-01-12" });
+});
+
+test("an induction dose is not called a regular interval", async () => {
+  const phases = [
+    buildIntervalPhase({ startDate: "2027-01-11", endDate: "2027-01-24" }),
+    buildIntervalPhase({ startDate: "2027-01-25", intervalDays: 56 }),
+  ];
+  const { notifications } = await startReminders({ medications: [buildBiologic({ phases })] });
+  expect((await notifications.listScheduled()).slice(0, 2)).toMatchObject([
+    { title: "Time for your induction dose" },
+    { title: "Time for the dose you take every 8 weeks" },
+  ]);
 });
 
 test("with names on, a reminder lists each medicine and its amount", async () => {

@@ -12,6 +12,7 @@ import { moveDose, slicePhasesFrom } from "@/lib/domain/doses/phaseOperations";
 import { useMedicationState } from "@/lib/features/doses/useMedicationStates";
 import { useTextContext } from "@/lib/features/doses/useTextContext";
 import { ScheduleCard } from "@/lib/features/medications/ScheduleCard";
+import { useMethotrexateConfirmation } from "@/lib/features/medications/useMethotrexateConfirmation";
 import { DateField } from "@/lib/features/shell/DateField";
 import { SaveButton } from "@/lib/features/shell/SaveButton";
 import { useAppDispatch } from "@/lib/features/shell/storeHooks";
@@ -31,6 +32,7 @@ function MoveDoseForm({ state, date }: { state: MedicationState; date: LocalDate
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const confirmSave = useSaveFeedback();
+  const confirmMethotrexate = useMethotrexateConfirmation();
   const { medication, doses } = state;
   const minDate = getEarliestChangeDate({ ...context, doses });
   const [newDate, setNewDate] = useState(getLaterDate(date, minDate));
@@ -38,6 +40,7 @@ function MoveDoseForm({ state, date }: { state: MedicationState; date: LocalDate
   const releaseGuard = useDiscardGuard(newDate !== getLaterDate(date, minDate));
 
   const move = { date, newDate, movesLaterDoses };
+  const phases = moveDose(medication.phases, move);
   const [followingDate] = listNextDoseDates(medication, addDays(date, 1), 1);
   const error =
     !movesLaterDoses && followingDate !== undefined && newDate >= followingDate
@@ -45,7 +48,8 @@ function MoveDoseForm({ state, date }: { state: MedicationState; date: LocalDate
       : undefined;
   const save = useAction(
     async () => {
-      if (error) return;
+      const change = { medicationId: medication.id, medication: { ...medication, phases } };
+      if (error || !(await confirmMethotrexate(change))) return;
       await dispatch(moveIntervalDose(medication.id, move));
       confirmSave({
         text: t("medications.reschedule.saved", { date: formatWeekdayDate(newDate, today) }),
@@ -86,7 +90,7 @@ function MoveDoseForm({ state, date }: { state: MedicationState; date: LocalDate
       {!error && (
         <ScheduleCard
           title={t("medications.editor.preview")}
-          phases={slicePhasesFrom(moveDose(medication.phases, move), newDate)}
+          phases={slicePhasesFrom(phases, newDate)}
         />
       )}
     </StackScreen>

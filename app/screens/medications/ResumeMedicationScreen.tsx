@@ -5,17 +5,21 @@ import { useStackNavigation } from "@/app/navigation/Stack";
 import { StackScreen } from "@/app/navigation/StackScreen";
 import { resumeMedication } from "@/lib/data/medications/medicationThunks";
 import type { MedicationState } from "@/lib/domain/doses/buildMedicationStates";
-import { getEarliestChangeDate } from "@/lib/domain/doses/changeSchedule";
+import {
+  getEarliestChangeDate,
+  resumeSchedule,
+  suggestResumeDate,
+} from "@/lib/domain/doses/changeSchedule";
 import { shiftPhases } from "@/lib/domain/doses/phaseOperations";
 import { useMedicationState } from "@/lib/features/doses/useMedicationStates";
 import { useTextContext } from "@/lib/features/doses/useTextContext";
 import { ScheduleCard } from "@/lib/features/medications/ScheduleCard";
+import { useMethotrexateConfirmation } from "@/lib/features/medications/useMethotrexateConfirmation";
 import { DateField } from "@/lib/features/shell/DateField";
 import { SaveButton } from "@/lib/features/shell/SaveButton";
 import { useAppDispatch } from "@/lib/features/shell/storeHooks";
 import { useAction } from "@/lib/features/shell/useAction";
 import { useSaveFeedback } from "@/lib/features/shell/useSaveFeedback";
-import { getLaterDate } from "@/lib/time/localDate";
 import { Card } from "@/lib/ui/Card";
 
 import { UnavailableScreen } from "./UnavailableScreen";
@@ -26,11 +30,14 @@ function ResumeForm({ state }: { state: MedicationState }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const confirmSave = useSaveFeedback();
+  const confirmMethotrexate = useMethotrexateConfirmation();
   const { id, name, pausedPhases = [] } = state.medication;
-  const minDate = getEarliestChangeDate({ ...context, doses: state.doses });
-  const [date, setDate] = useState(getLaterDate(pausedPhases[0]?.startDate ?? minDate, minDate));
+  const changeContext = { ...context, doses: state.doses };
+  const [date, setDate] = useState(suggestResumeDate(pausedPhases, changeContext));
   const resume = useAction(
     async () => {
+      const medication = resumeSchedule(state.medication, date, changeContext);
+      if (!(await confirmMethotrexate({ medicationId: id, medication }))) return;
       await dispatch(resumeMedication(id, date));
       confirmSave({ text: t("medications.resume.saved", { name }) });
       navigation.goBack();
@@ -48,7 +55,7 @@ function ResumeForm({ state }: { state: MedicationState }): ReactElement {
           label={t("medications.resume.date")}
           hint={t("medications.resume.hint")}
           value={date}
-          minDate={minDate}
+          minDate={getEarliestChangeDate(changeContext)}
           onChange={setDate}
         />
       </Card>

@@ -46,6 +46,7 @@ export function addDose(dose: UnscheduledDose): AppThunk<Promise<DoseChange[]>> 
           scheduledAt: toInstant(toEpochMs(identity, timeZone)),
           actedAt: toInstant(toEpochMs(dose, timeZone)),
           actedDate: dose.date,
+          actedTime: dose.time,
         };
         await transaction.putRecords("doseEvents", [event]);
         return [{ event, previousEvent }];

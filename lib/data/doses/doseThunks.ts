@@ -1,8 +1,14 @@
 import type { DoseEvent } from "@/lib/contracts/medication";
-import { isRecorded, SNOOZE_MINUTES, type DoseIdentity } from "@/lib/domain/doses/Dose";
+import {
+  getTakenDateTime,
+  isRecorded,
+  SNOOZE_MINUTES,
+  type DoseIdentity,
+} from "@/lib/domain/doses/Dose";
 import { MINUTE_MS } from "@/lib/time/localDate";
-import { toEpochMs, toInstant, type LocalDateTime } from "@/lib/time/zonedTime";
+import { toEpochMs, toInstant, toLocalDateTime, type LocalDateTime } from "@/lib/time/zonedTime";
 
+import type { ClockState } from "../clock/clockSlice";
 import { runTransaction } from "../storage/runTransaction";
 import type { AppThunk } from "../store";
 import { changeDoses, type DoseChange } from "./changeDoses";
@@ -14,15 +20,22 @@ type RecordDosesRequest = {
   onlyIfUnrecorded?: boolean;
 };
 
+type ActionTime = Pick<DoseEvent, "actedAt" | "actedDate" | "actedTime">;
+
+function getCurrentActionTime({ now, timeZone }: ClockState): ActionTime {
+  const { date, time } = toLocalDateTime(now, timeZone);
+  return { actedAt: toInstant(now), actedDate: date, actedTime: time };
+}
+
 /** Records the doses as of now. A repeated call changes nothing and resolves to no changes. */
 export function recordDoses({
   doses,
   status,
   onlyIfUnrecorded = false,
 }: RecordDosesRequest): AppThunk<Promise<DoseChange[]>> {
-  return changeDoses(doses, (event, { now, today }) => {
+  return changeDoses(doses, (event, clock) => {
     if (event.status === status || (onlyIfUnrecorded && isRecorded(event))) return null;
-    return { ...event, status, actedAt: toInstant(now), actedDate: today, snoozedUntil: undefined };
+    return { ...event, status, ...getCurrentActionTime(clock), snoozedUntil: undefined };
   });
 }
 
@@ -49,19 +62,24 @@ export function correctDose(
   identity: DoseIdentity,
   correction: DoseCorrection,
 ): AppThunk<Promise<DoseChange[]>> {
-  return changeDoses([identity], (storedEvent, { now, today, timeZone }) => {
+  return changeDoses([identity], (storedEvent, clock) => {
     const event = { ...storedEvent, status: correction.status, snoozedUntil: undefined };
     if (correction.status === "skipped") {
-      return { ...event, actedAt: toInstant(now), actedDate: today, injectionSite: undefined };
+      return { ...event, ...getCurrentActionTime(clock), injectionSite: undefined };
     }
     const { takenAt, dose = event.dose, injectionSite } = correction;
+    const storedTakenAt = getTakenDateTime(storedEvent, clock.timeZone);
+    const isSameDate = storedEvent.status === "taken" && storedTakenAt.date === takenAt.date;
+    // The stored instant may be from another time zone, so an unchanged time must keep it.
+    if (isSameDate && storedTakenAt.time === takenAt.time) return { ...event, dose, injectionSite };
     return {
       ...event,
       dose,
       injectionSite,
-      actedAt: toInstant(toEpochMs(takenAt, timeZone)),
+      actedAt: toInstant(toEpochMs(takenAt, clock.timeZone)),
       actedDate: takenAt.date,
-      isScheduleReviewed: takenAt.date === event.actedDate ? event.isScheduleReviewed : undefined,
+      actedTime: takenAt.time,
+      isScheduleReviewed: isSameDate ? event.isScheduleReviewed : undefined,
     };
   });
 }

@@ -1,6 +1,6 @@
 import type { DoseEvent, DoseStatus, ScheduleType } from "@/lib/contracts/medication";
 import { addDays, HOUR_MS, type LocalDate } from "@/lib/time/localDate";
-import type { LocalTime } from "@/lib/time/zonedTime";
+import { toLocalDateTime, type LocalDateTime, type LocalTime } from "@/lib/time/zonedTime";
 
 import type { ScheduledDose } from "./listScheduledDoses";
 
@@ -33,6 +33,13 @@ export function isRecorded({ status }: { status: DoseStatus }): boolean {
 /** The date on which the dose was really taken. It differs from `date` when late or early. */
 export function getTakenDate(event: DoseEvent): LocalDate {
   return event.actedDate ?? event.date;
+}
+
+/** The date and time of the dose where it was taken. `timeZone` serves an event without them. */
+export function getTakenDateTime(event: DoseEvent, timeZone: string): LocalDateTime {
+  const takenAtMs = Date.parse(event.actedAt ?? event.scheduledAt);
+  const time = event.actedTime ?? toLocalDateTime(takenAtMs, timeZone).time;
+  return { date: getTakenDate(event), time };
 }
 
 /** A daily dose can be recorded from its own date on, and an interval dose some days earlier. */

@@ -10,8 +10,10 @@ import {
 
 import { MAX_EARLY_DAY_COUNT, MISSED_AFTER_MS, type Dose } from "./Dose";
 import { getCreatedDate } from "./getMedicationStatus";
-import { listScheduledDoses } from "./listScheduledDoses";
+import { getFirstDoseDate, listScheduledDoses } from "./listScheduledDoses";
 import { joinPhases, shiftPhases, slicePhasesBefore, slicePhasesFrom } from "./phaseOperations";
+
+const WEEK_DAY_COUNT = 7;
 
 /** `doses` are those of one medication, in time order, and cover `getChangeContextRange`. */
 export type ChangeContext = {
@@ -50,11 +52,18 @@ export function getEarliestChangeDate({ doses, today }: ChangeContext): LocalDat
   return hasPendingDose ? lastDate : addDays(lastDate, 1);
 }
 
-/** True when the new times would add a dose to a day that has begun, or one that is already missed. */
-function conflictsWithToday(
-  newPhases: MedicationPhase[],
-  { doses, now, today, timeZone }: ChangeContext,
+function hasMissedTimeToday(
+  phases: MedicationPhase[],
+  { now, today, timeZone }: ChangeContext,
 ): boolean {
+  return listScheduledDoses({ phases }, { startDate: today, endDate: today, timeZone }).some(
+    ({ scheduledAt }) => Date.parse(scheduledAt) <= now - MISSED_AFTER_MS,
+  );
+}
+
+/** True when the new times would add a dose to a day that has begun, or one that is already missed. */
+function conflictsWithToday(newPhases: MedicationPhase[], context: ChangeContext): boolean {
+  const { doses, today, timeZone } = context;
   const todayQuery = { startDate: today, endDate: today, timeZone };
   const newDoses = listScheduledDoses({ phases: newPhases }, todayQuery);
   const currentDoses = doses.filter((dose) => dose.date === today);
@@ -62,8 +71,7 @@ function conflictsWithToday(
   if (joinTimes(newDoses) === joinTimes(currentDoses)) return false;
 
   const addsMissedDose =
-    newPhases[0]?.scheduleType === "daily" &&
-    newDoses.some(({ scheduledAt }) => Date.parse(scheduledAt) <= now - MISSED_AFTER_MS);
+    newPhases[0]?.scheduleType === "daily" && hasMissedTimeToday(newPhases, context);
   return addsMissedDose || currentDoses.some(isSettled);
 }
 
@@ -107,6 +115,19 @@ export function pauseSchedule(medication: Medication, context: ChangeContext): M
     phases: slicePhasesBefore(medication.phases, date),
     pausedPhases: slicePhasesFrom(medication.phases, date),
   };
+}
+
+/** The first date whose doses would not be missed at once. A weekly dose keeps its weekday. */
+export function suggestResumeDate(
+  pausedPhases: MedicationPhase[],
+  context: ChangeContext,
+): LocalDate {
+  const { today } = context;
+  const isTooLate = hasMissedTimeToday(shiftPhases(pausedPhases, today), context);
+  const date = getLaterDate(addDays(today, isTooLate ? 1 : 0), getEarliestChangeDate(context));
+  const [phase] = pausedPhases;
+  if (phase?.intervalDays === WEEK_DAY_COUNT) return getFirstDoseDate(phase, date);
+  return getLaterDate(phase?.startDate ?? date, date);
 }
 
 /** Continues where the pause began, so that a taper or a course loses none of its doses. */

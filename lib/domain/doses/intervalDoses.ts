@@ -44,6 +44,8 @@ export type RescheduleProposal = {
   /** Negative for an early dose. */
   lateDayCount: number;
   scheduledNextDate: LocalDate;
+  /** From the date on which the dose was taken to `scheduledNextDate`. */
+  keptGapDayCount: number;
   /** One interval after the date on which the dose was taken. */
   movedNextDate: LocalDate;
 };
@@ -70,5 +72,6 @@ export function findRescheduleProposal(
   const movedNextDate = addDays(getTakenDate(event), getIntervalDays(phase));
   const canMove = movedNextDate > dose.date && movedNextDate >= today;
   if (!canMove || movedNextDate === scheduledNextDate) return undefined;
-  return { dose, lateDayCount, scheduledNextDate, movedNextDate };
+  const keptGapDayCount = countDaysBetween(getTakenDate(event), scheduledNextDate);
+  return { dose, lateDayCount, scheduledNextDate, keptGapDayCount, movedNextDate };
 }

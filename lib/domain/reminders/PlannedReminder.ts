@@ -24,6 +24,7 @@ export type PlannedDoseReminder = ReminderBase & {
   doses: [RemindedDose, ...RemindedDose[]];
   /** Null for daily doses. */
   intervalDays: number | null;
+  isInduction: boolean;
 };
 
 /** A reminder without its text. One whose `triggerAt` has passed may stay displayed. */

@@ -1,6 +1,7 @@
 import type { DoseEvent, Medication } from "@/lib/contracts/medication";
 import { isRecorded, MISSED_AFTER_MS } from "@/lib/domain/doses/Dose";
 import { findPhaseOnDate } from "@/lib/domain/doses/findPhase";
+import { findPhaseAfterInduction } from "@/lib/domain/doses/findPhaseAfterInduction";
 import { listDoses } from "@/lib/domain/doses/listDoses";
 import { listNextDoseDates } from "@/lib/domain/doses/listNextDoseDates";
 import { addDays, DAY_MS, type DateRange, type LocalDate } from "@/lib/time/localDate";
@@ -44,6 +45,7 @@ function planSingleDose(medication: Medication, dose: RemindedDose): PlannedDose
     expiresAt: toInstant(Date.parse(triggerAt) + lifetimeMs),
     doses: [dose],
     intervalDays,
+    isInduction: Boolean(phase && findPhaseAfterInduction(medication, phase)),
   };
 }
 
@@ -55,9 +57,10 @@ export function planDoseReminders(
 ): PlannedDoseReminder[] {
   const remindersById = new Map<string, PlannedDoseReminder>();
   // A stop or a pause keeps earlier doses in the schedule, and those must not remind either.
-  for (const medication of medications.filter(
+  const runningMedications = medications.filter(
     ({ active, pausedPhases }) => active && !pausedPhases,
-  )) {
+  );
+  for (const medication of runningMedications) {
     const doses = listDoseRanges(medication, today)
       .flatMap((range) => listDoses([medication], doseEvents, { ...range, now, timeZone }))
       .filter((dose) => !isRecorded(dose))

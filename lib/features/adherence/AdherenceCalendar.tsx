@@ -20,6 +20,7 @@ import { Touchable } from "@/lib/ui/Touchable";
 import { buildCalendarModel, type CalendarDay, type DayState } from "./buildCalendarModel";
 
 const MARK_SIZE = 18;
+const TODAY_WIDTH = 32;
 const LEGEND_STATES = ["taken", "partial", "skipped", "missed", "pending"] as const;
 
 /** Each state has its own shape, so that the calendar does not depend on color. */
@@ -43,8 +44,9 @@ function DayCell({ day, onPress }: { day: CalendarDay; onPress: () => void }): R
     <Touchable
       aria-label={`${formatWeekdayDate(date, today)}: ${t(`medications.adherence.dayStates.${state}`)}`}
       onPress={onPress}
-      style={[styles.cell, date === today && styles.today]}
+      style={styles.cell}
     >
+      {date === today && <View style={styles.today} />}
       <Text
         variant={date === today ? "captionStrong" : "caption"}
         color={date > today ? "secondary" : "primary"}
@@ -76,7 +78,7 @@ export function AdherenceCalendar({ medicationId, onOpenDay }: Props): ReactElem
         onMove={(offset) => setMonth(addMonths(month, offset))}
       />
       {status === "ready" ? (
-        <Column gap={2}>
+        <Column gap={2} style={styles.grid}>
           <Row gap={0} aria-hidden>
             {weeks[0]?.map(({ date }) => (
               <Text key={date} variant="label" color="secondary" isCentered style={styles.weekday}>
@@ -114,15 +116,23 @@ export function AdherenceCalendar({ medicationId, onOpenDay }: Props): ReactElem
 
 const useStyles = createStyles((colors) => ({
   card: { paddingHorizontal: 4, paddingTop: 4, gap: 8 },
+  // A 360 dp screen leaves the card 318 dp, and seven 48 dp targets need 336.
+  grid: { marginHorizontal: -9 },
   weekday: { flex: 1 },
   cell: {
     flex: 1,
     minHeight: MIN_TARGET_SIZE,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: RADII.control,
   },
-  today: { backgroundColor: colors.tones.accent.tint },
+  today: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: TODAY_WIDTH,
+    borderRadius: RADII.control,
+    backgroundColor: colors.tones.accent.tint,
+  },
   mark: { height: MARK_SIZE + 2 },
   legend: { paddingHorizontal: 40 },
 }));

@@ -14,12 +14,22 @@ type Props = {
   tone: Tone;
   title: string;
   lines: string[];
+  /** Shown beneath the row, at its full width. */
+  warning?: string | undefined;
   onPress: (() => void) | undefined;
   /** The buttons. They move beneath the text when both do not fit on one line. */
   children?: ReactNode;
 };
 
-export function ActionRow({ icon, tone, title, lines, onPress, children }: Props): ReactElement {
+export function ActionRow({
+  icon,
+  tone,
+  title,
+  lines,
+  warning,
+  onPress,
+  children,
+}: Props): ReactElement {
   return (
     <Row gap={2} isWrapping justify="flex-end" style={styles.row}>
       <Touchable disabled={!onPress} onPress={() => onPress?.()} style={styles.content}>
@@ -34,6 +44,11 @@ export function ActionRow({ icon, tone, title, lines, onPress, children }: Props
         </Column>
       </Touchable>
       <Row gap={2}>{children}</Row>
+      {warning !== undefined && (
+        <Text variant="caption" color="caution" style={styles.warning}>
+          {warning}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -49,4 +64,5 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   text: { flexShrink: 1 },
+  warning: { width: "100%", paddingTop: 4 },
 });

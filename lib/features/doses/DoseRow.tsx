@@ -9,7 +9,7 @@ import type { LocalDate } from "@/lib/time/localDate";
 import { Button } from "@/lib/ui/Button";
 
 import { ActionRow } from "./ActionRow";
-import { describeDoseStatus, DOSE_STATUS_ICONS } from "./describeDose";
+import { describeDoseStatus, describeOverdueRisk, DOSE_STATUS_ICONS } from "./describeDose";
 import { useDoseActions } from "./useDoseActions";
 import { useTextContext } from "./useTextContext";
 
@@ -37,6 +37,10 @@ export function DoseRow({ state, dose, listDate, isPrimary, onOpen }: Props): Re
   const openDose = (): void => onOpen(dose);
   const { takeDose, skipDose, clearRecord } = useDoseActions(state.medication, dose, openDose);
   const canRecord = canRecordDose(dose, today);
+  const summaryParts = [formatDoseAmount(dose), describeDoseStatus(dose, listDate, context)];
+  // The status of an open dose of another day is too long to share a line beside two buttons.
+  const isSplit = dose.date !== listDate && !isRecorded(dose);
+  const summaryLines = isSplit ? summaryParts : [summaryParts.join(" · ")];
   const getLabels = (label: string): { label: string; accessibilityLabel: string } => ({
     label,
     accessibilityLabel: t("medications.dose.actionLabel", {
@@ -50,10 +54,8 @@ export function DoseRow({ state, dose, listDate, isPrimary, onOpen }: Props): Re
     <ActionRow
       {...DOSE_STATUS_ICONS[dose.status]}
       title={name}
-      lines={[
-        `${formatDoseAmount(dose)} · ${describeDoseStatus(dose, listDate, context)}`,
-        ...listSiteLines(state, dose, t),
-      ]}
+      lines={[...summaryLines, ...listSiteLines(state, dose, t)]}
+      warning={describeOverdueRisk(state, dose, context)}
       onPress={canRecord ? openDose : undefined}
     >
       {isRecorded(dose) && (

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { answerRescheduleProposal } from "@/lib/data/medications/medicationThunks";
 import type { MedicationState } from "@/lib/domain/doses/buildMedicationStates";
 import type { RescheduleProposal } from "@/lib/domain/doses/intervalDoses";
+import { METHOTREXATE_INTERVAL_DAYS } from "@/lib/domain/medications/methotrexateRules";
+import { isMethotrexate } from "@/lib/domain/medications/searchCatalog";
 import { useAppDispatch, useToday } from "@/lib/features/shell/storeHooks";
 import { useAction } from "@/lib/features/shell/useAction";
 import { useSaveFeedback } from "@/lib/features/shell/useSaveFeedback";
@@ -19,7 +21,9 @@ function RescheduleQuestion({ name, proposal }: QuestionProps): ReactElement {
   const today = useToday();
   const dispatch = useAppDispatch();
   const confirmSave = useSaveFeedback();
-  const { lateDayCount, scheduledNextDate, movedNextDate } = proposal;
+  const { lateDayCount, keptGapDayCount, scheduledNextDate, movedNextDate } = proposal;
+  const keptDate = formatDate(scheduledNextDate, today);
+  const isKeptGapShort = isMethotrexate(name) && keptGapDayCount < METHOTREXATE_INTERVAL_DAYS;
   const answer = useAction(async (movesLaterDoses: boolean) => {
     await dispatch(answerRescheduleProposal(proposal, movesLaterDoses));
     const date = formatWeekdayDate(movesLaterDoses ? movedNextDate : scheduledNextDate, today);
@@ -28,19 +32,23 @@ function RescheduleQuestion({ name, proposal }: QuestionProps): ReactElement {
 
   return (
     <Notice
-      tone="biologic"
+      tone={isKeptGapShort ? "caution" : "biologic"}
       icon="calendar"
       title={t(`medications.reschedule.${lateDayCount > 0 ? "late" : "early"}`, {
         name,
         count: Math.abs(lateDayCount),
       })}
-      message={t("medications.reschedule.question")}
+      message={
+        isKeptGapShort
+          ? t("medications.methotrexate.keptGap", { count: keptGapDayCount, date: keptDate })
+          : t("medications.reschedule.question")
+      }
     >
       <Row gap={8} isWrapping>
         <Button
           isFlexible
           variant="secondary"
-          label={t("medications.reschedule.keep", { date: formatDate(scheduledNextDate, today) })}
+          label={t("medications.reschedule.keep", { date: keptDate })}
           onPress={() => answer.run(false)}
         />
         <Button

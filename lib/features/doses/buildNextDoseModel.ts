@@ -4,17 +4,19 @@ import type { Dose } from "@/lib/domain/doses/Dose";
 import { listDoses } from "@/lib/domain/doses/listDoses";
 import { formatDoseAmount } from "@/lib/features/medications/describeSchedule";
 import { formatRelativeDate } from "@/lib/i18n/format";
-import { compareChronologically } from "@/lib/time/localDate";
+import { compareChronologically, HOUR_MS } from "@/lib/time/localDate";
 
-import { describeDoseStatus } from "./describeDose";
+import { describeDoseStatus, describeOverdueRisk } from "./describeDose";
 import type { TextContext } from "./useTextContext";
+
+const MAX_EARLY_TAP_MS = 4 * HOUR_MS;
 
 export type NextDoseModel = {
   medication: Medication;
   dose: Dose;
   title: string;
   lines: string[];
-  /** False for a later day, so that a second tap cannot record tomorrow's dose. */
+  /** False for a dose that is hours away, so that a second tap cannot record the following one. */
   canTake: boolean;
 };
 
@@ -41,7 +43,7 @@ export function buildNextDoseModel(
   const openDoses = states
     .flatMap((state) => {
       const dose = findOpenDose(state, context);
-      return dose ? [{ medication: state.medication, dose }] : [];
+      return dose ? [{ state, dose }] : [];
     })
     .sort((first, second) =>
       compareChronologically(first.dose.scheduledAt, second.dose.scheduledAt),
@@ -52,16 +54,18 @@ export function buildNextDoseModel(
     ({ dose }) => dose.scheduledAt === nextDose?.dose.scheduledAt,
   ).length;
 
-  return [...overdueDoses, ...(nextDose ? [nextDose] : [])].map(({ medication, dose }) => ({
-    medication,
-    dose,
-    title: `${medication.name} ${formatDoseAmount(dose)}`,
-    lines: [
-      describeDueTime(dose, context),
-      ...(dose === nextDose?.dose && concurrentCount > 0
-        ? [context.t("medications.home.moreDoses", { count: concurrentCount })]
-        : []),
-    ],
-    canTake: dose.date <= context.today,
-  }));
+  return [...overdueDoses, ...(nextDose ? [nextDose] : [])].map(({ state, dose }) => {
+    const hasConcurrentDoses = dose === nextDose?.dose && concurrentCount > 0;
+    const note = hasConcurrentDoses
+      ? context.t("medications.home.moreDoses", { count: concurrentCount })
+      : describeOverdueRisk(state, dose, context);
+    const remainingMs = Date.parse(dose.scheduledAt) - context.now;
+    return {
+      medication: state.medication,
+      dose,
+      title: `${state.medication.name} ${formatDoseAmount(dose)}`,
+      lines: [describeDueTime(dose, context), ...(note ? [note] : [])],
+      canTake: dose.date <= context.today && remainingMs <= MAX_EARLY_TAP_MS,
+    };
+  });
 }

@@ -1,5 +1,5 @@
 import type { DoseClock } from "@/lib/domain/doses/buildMedicationStates";
-import { getTakenDate, MAX_EARLY_DAY_COUNT, type Dose } from "@/lib/domain/doses/Dose";
+import { getTakenDateTime, MAX_EARLY_DAY_COUNT, type Dose } from "@/lib/domain/doses/Dose";
 import { addDays, getEarlierDate, type LocalDate } from "@/lib/time/localDate";
 import { toLocalDateTime, type LocalDateTime } from "@/lib/time/zonedTime";
 
@@ -9,9 +9,7 @@ function getTakenAt(
   { status, event, date, time }: Dose,
   { now, timeZone }: DoseClock,
 ): LocalDateTime {
-  if (status === "taken" && event?.actedAt) {
-    return { ...toLocalDateTime(Date.parse(event.actedAt), timeZone), date: getTakenDate(event) };
-  }
+  if (event && status === "taken") return getTakenDateTime(event, timeZone);
   const current = toLocalDateTime(now, timeZone);
   return status === "pending" || date >= current.date ? current : { date, time };
 }

@@ -1,14 +1,15 @@
 import type { Medication } from "@/lib/contracts/medication";
 import type { DoseChange } from "@/lib/data/doses/changeDoses";
 import { clearDose, correctDose, recordDoses, undoDoseChanges } from "@/lib/data/doses/doseThunks";
-import type { Dose } from "@/lib/domain/doses/Dose";
+import { MAX_EARLY_DAY_COUNT, type Dose } from "@/lib/domain/doses/Dose";
 import { canHaveInjectionSite } from "@/lib/domain/medications/injectionSites";
 import { useAppDispatch, useToday } from "@/lib/features/shell/storeHooks";
 import { useAction } from "@/lib/features/shell/useAction";
 import { useSaveFeedback } from "@/lib/features/shell/useSaveFeedback";
 import { useServices } from "@/lib/features/shell/useServices";
-import { formatDate } from "@/lib/i18n/format";
+import { formatWeekdayDate } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
+import { addDays, type LocalDate } from "@/lib/time/localDate";
 import type { SnackbarMessage } from "@/lib/ui/Snackbar";
 
 type DoseActions = { takeDose: () => void; skipDose: () => void; clearRecord: () => void };
@@ -56,29 +57,34 @@ export function useDoseActions(
   const clearRecord = useClearDose(medication, dose);
   const { name } = medication;
 
-  /** A dose missed on an earlier day may only be recorded late, so "now" is not assumed. */
-  async function resolveTakenTime(): Promise<"now" | "scheduled" | null> {
-    if (dose.status !== "missed" || dose.date === today) return "now";
-    if (dose.scheduleType !== "interval") return "scheduled";
-    const date = formatDate(dose.date, today);
-    return dialogs.chooseAction({
+  /** A dose that was missed on an earlier day may only be recorded late, so today is not assumed. */
+  async function resolveTakenDate(): Promise<LocalDate | null> {
+    if (dose.status !== "missed" || dose.date === today) return today;
+    if (dose.scheduleType !== "interval") return dose.date;
+    const answer = await dialogs.chooseAction({
       title: t("medications.dose.whenTitle"),
-      message: t("medications.dose.whenMessage", { name, date }),
+      message: t("medications.dose.whenMessage", {
+        name,
+        date: formatWeekdayDate(dose.date, today),
+      }),
       cancelLabel: t("common.cancel"),
       actions: [
-        { id: "scheduled", label: t("medications.dose.onDate", { date }) },
-        { id: "now", label: t("common.today") },
+        { id: "earlier", label: t("medications.dose.earlierDay") },
+        { id: "today", label: t("common.today") },
       ],
     });
+    if (answer !== "earlier") return answer && today;
+    const minDate = addDays(dose.date, -MAX_EARLY_DAY_COUNT);
+    return dialogs.pickDate({ value: dose.date, minDate, maxDate: today });
   }
 
   const take = useAction(async () => {
-    const takenTime = await resolveTakenTime();
-    if (!takenTime) return;
+    const date = await resolveTakenDate();
+    if (!date) return;
     const changes = await dispatch(
-      takenTime === "now"
+      date === today
         ? recordDoses({ doses: [dose], status: "taken" })
-        : correctDose(dose, { status: "taken", takenAt: dose }),
+        : correctDose(dose, { status: "taken", takenAt: { date, time: dose.time } }),
     );
     const siteAction = { label: t("medications.dose.addSite"), onPress: onOpen };
     confirmChanges(changes, {

@@ -21,14 +21,20 @@ type DoseValues = Omit<DoseEntry, "dose" | "injectionSite"> & {
 };
 export type DoseControl = Control<DoseValues, unknown, DoseEntry>;
 
-function buildSchema(t: Translate, clock: Clock): z.ZodType<DoseEntry, DoseValues> {
+function buildSchema(
+  initialEntry: DoseEntry,
+  t: Translate,
+  clock: Clock,
+): z.ZodType<DoseEntry, DoseValues> {
   return z.custom<DoseValues>().transform((values, context) => {
     const entry = { ...values, injectionSite: values.injectionSite ?? undefined };
     // The fields are hidden for a skipped dose, whose stored amount does not change.
     if (values.status === "skipped") return { ...entry, dose: Number.NaN };
 
     const parser = new FieldParser(context, t);
-    if (toEpochMs(values, clock.getTimeZone()) > clock.getNow()) {
+    // After a flight to the west, the recorded time can be ahead of the local clock.
+    const isTimeChanged = values.date !== initialEntry.date || values.time !== initialEntry.time;
+    if (isTimeChanged && toEpochMs(values, clock.getTimeZone()) > clock.getNow()) {
       parser.addIssue(["time"], t("medications.doseEditor.futureTime"));
     }
     return { ...entry, dose: parser.parseDose(["dose"], values.dose) };
@@ -39,7 +45,7 @@ export function useDoseForm(entry: DoseEntry): UseFormReturn<DoseValues, unknown
   const t = useTranslate();
   const { clock } = useServices();
   return useForm({
-    resolver: zodResolver(buildSchema(t, clock)),
+    resolver: zodResolver(buildSchema(entry, t, clock)),
     defaultValues: {
       ...entry,
       dose: toDecimalText(entry.dose),

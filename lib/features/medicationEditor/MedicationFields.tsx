@@ -5,7 +5,7 @@ import type { MedicationState } from "@/lib/domain/doses/buildMedicationStates";
 import {
   METHOTREXATE_INTERVAL_DAYS,
   requiresFrequencyConfirmation,
-} from "@/lib/domain/medications/requiresFrequencyConfirmation";
+} from "@/lib/domain/medications/methotrexateRules";
 import { FormTextField } from "@/lib/features/shell/FormTextField";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Button } from "@/lib/ui/Button";

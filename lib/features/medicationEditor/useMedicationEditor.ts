@@ -8,10 +8,10 @@ import {
   type MedicationDraft,
 } from "@/lib/data/medications/medicationThunks";
 import type { MedicationState } from "@/lib/domain/doses/buildMedicationStates";
-import { requiresFrequencyConfirmation } from "@/lib/domain/medications/requiresFrequencyConfirmation";
+import { replaceSchedule } from "@/lib/domain/doses/changeSchedule";
+import { useMethotrexateConfirmation } from "@/lib/features/medications/useMethotrexateConfirmation";
 import { requestReminderPermission } from "@/lib/features/reminders/requestReminderPermission";
 import { useAppDispatch, useAppSelector } from "@/lib/features/shell/storeHooks";
-import { useConfirmation } from "@/lib/features/shell/useConfirmation";
 import { useSaveFeedback } from "@/lib/features/shell/useSaveFeedback";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 
@@ -33,7 +33,7 @@ export function useMedicationEditor(
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const confirmSave = useSaveFeedback();
-  const requestConfirmation = useConfirmation();
+  const confirmMethotrexate = useMethotrexateConfirmation();
   const clock = useAppSelector((appState) => appState.clock);
   const [setup] = useState(() => buildEditorSetup(state, clock, isRestart));
   const form: MedicationForm = useForm({
@@ -41,22 +41,30 @@ export function useMedicationEditor(
     defaultValues: setup.values,
   });
 
-  async function confirmFrequency({ name, phases }: MedicationDraft): Promise<boolean> {
-    const pausedPhases = state?.medication.pausedPhases ?? [];
-    if (!requiresFrequencyConfirmation(name, [...phases, ...pausedPhases])) return true;
-    return requestConfirmation({
-      title: t("medications.methotrexate.title"),
-      message: t("medications.methotrexate.message"),
-      confirmLabel: t("medications.methotrexate.confirm"),
-      cancelLabel: t("medications.methotrexate.cancel"),
+  function confirmSchedule(
+    { name, phases }: MedicationDraft,
+    isScheduleChanged: boolean,
+  ): Promise<boolean> {
+    if (!state) {
+      const medication = { name, phases };
+      return confirmMethotrexate({ medicationId: undefined, medication, enteredPhases: phases });
+    }
+    const { medication, doses } = state;
+    const changedMedication = isScheduleChanged
+      ? replaceSchedule(medication, phases, { ...clock, doses })
+      : medication;
+    return confirmMethotrexate({
+      medicationId: medication.id,
+      medication: { ...changedMedication, name },
+      enteredPhases: [...phases, ...(medication.pausedPhases ?? [])],
     });
   }
 
   async function saveDraft(draft: MedicationDraft): Promise<boolean> {
-    if (!(await confirmFrequency(draft))) return false;
     const { phases, ...details } = draft;
     const isScheduleChanged =
       JSON.stringify(form.getValues("schedule")) !== JSON.stringify(setup.values.schedule);
+    if (!(await confirmSchedule(draft, isScheduleChanged))) return false;
     await dispatch(
       state
         ? editMedication(state.medication.id, details, isScheduleChanged ? phases : undefined)

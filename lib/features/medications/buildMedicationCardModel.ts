@@ -1,16 +1,17 @@
-import type { MedicationPhase } from "@/lib/contracts/medication";
+import type { Medication, MedicationPhase } from "@/lib/contracts/medication";
 import type { MedicationState } from "@/lib/domain/doses/buildMedicationStates";
+import { getTakenDate } from "@/lib/domain/doses/Dose";
 import { findCurrentPhase, findPhaseOnDate } from "@/lib/domain/doses/findPhase";
 import { findTaperProgress, type TaperProgress } from "@/lib/domain/doses/findTaperProgress";
 import { getIntervalDays } from "@/lib/domain/doses/listScheduledDoses";
 import type { TextContext } from "@/lib/features/doses/useTextContext";
 import { formatDate, formatWeekdayDate } from "@/lib/i18n/format";
-import { addDays, countDaysBetween } from "@/lib/time/localDate";
+import { countDaysBetween } from "@/lib/time/localDate";
 
-import { describeFrequency, formatDoseAmount } from "./describeSchedule";
+import { describeRegimen, formatDoseAmount } from "./describeSchedule";
 
 export type CountdownModel = {
-  /** The elapsed share of the interval. */
+  /** The elapsed share of the wait since the previous dose. */
   fraction: number;
   isOverdue: boolean;
   remainingText: string;
@@ -26,18 +27,22 @@ export type MedicationCardModel = {
 };
 
 function buildCountdown(
-  { medication, nextOpenDate }: MedicationState,
+  { doses, nextOpenDate }: MedicationState,
   phase: MedicationPhase,
   { t, today }: TextContext,
 ): CountdownModel | undefined {
   if (phase.scheduleType !== "interval" || !nextOpenDate) return undefined;
   const dayCount = countDaysBetween(today, nextOpenDate);
   const date = formatWeekdayDate(nextOpenDate, today);
-  const elapsingPhase = findPhaseOnDate(medication, addDays(nextOpenDate, -1)) ?? phase;
+  const previousDose = doses.findLast((dose) => dose.date < nextOpenDate);
+  const waitDayCount =
+    previousDose?.event?.status === "taken"
+      ? countDaysBetween(getTakenDate(previousDose.event), nextOpenDate)
+      : getIntervalDays(phase);
   const isOverdue = dayCount < 0;
   const remainingKey = isOverdue ? "overdue" : "dueIn";
   return {
-    fraction: 1 - dayCount / getIntervalDays(elapsingPhase),
+    fraction: 1 - dayCount / Math.max(1, waitDayCount),
     isOverdue,
     remainingText:
       dayCount === 0
@@ -67,6 +72,23 @@ function describeStatus(
   return t("medications.list.ended", { status: statusText, date: formatDate(endDate, today) });
 }
 
+function describeCardSchedule(
+  medication: Medication,
+  phase: MedicationPhase,
+  taper: TaperProgress | null,
+  { t, today }: TextContext,
+): string {
+  const startsLater = phase.scheduleType !== "interval" && phase.startDate > today;
+  const date = formatDate(phase.startDate, today);
+  if (taper && startsLater) return t("medications.list.taperStart", { date });
+  if (taper) {
+    const { stepNumber, stepCount } = taper;
+    return t("medications.list.taperStep", { stepNumber, stepCount });
+  }
+  const regimen = describeRegimen(medication, phase, t);
+  return startsLater ? t("medications.list.starts", { regimen, date }) : regimen;
+}
+
 function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -88,15 +110,9 @@ export function buildMedicationCardModel(
   const title = `${medication.name} ${formatDoseAmount(phase)}`;
   const className =
     medication.class === "other" ? [] : [t(`medications.classes.${medication.class}`)];
-  const startsLater = phase.scheduleType !== "interval" && phase.startDate > today;
-  const start = startsLater
-    ? [t("medications.list.starts", { date: formatDate(phase.startDate, today) })]
-    : [];
   const taper = findTaperProgress(medication, today);
-  const schedule = taper
-    ? t("medications.list.taperStep", { stepNumber: taper.stepNumber, stepCount: taper.stepCount })
-    : describeFrequency(phase, t);
-  const subtitle = capitalizeText([...className, schedule, ...start].join(" · "));
+  const schedule = describeCardSchedule(medication, phase, taper, context);
+  const subtitle = capitalizeText([...className, schedule].join(" · "));
 
   if (taper)
     return { title, subtitle, taper: { ...taper, nextText: describeNextStep(taper, context) } };

@@ -1,5 +1,6 @@
 import type { MedicationPhase } from "@/lib/contracts/medication";
 import { findPhaseOnDate } from "@/lib/domain/doses/findPhase";
+import { isSingleDosePhase } from "@/lib/domain/doses/findPhaseAfterInduction";
 import { listNextDoseDates } from "@/lib/domain/doses/listNextDoseDates";
 import { listDoseDates } from "@/lib/domain/doses/listScheduledDoses";
 import { calculateSum } from "@/lib/domain/statistics/descriptiveStatistics";
@@ -15,6 +16,7 @@ export type ScheduleModel = { rows: ScheduleRow[]; notes: string[] };
 
 export function buildPhaseRow(phase: MedicationPhase, { t, today }: TextContext): ScheduleRow {
   const date = formatDate(phase.startDate, today);
+  if (isSingleDosePhase(phase)) return { label: date, value: formatDoseAmount(phase) };
   const value = describeSchedule(phase, t);
   if (!phase.endDate) return { label: t("medications.schedule.from", { date }), value };
   if (phase.endDate === phase.startDate) return { label: date, value };

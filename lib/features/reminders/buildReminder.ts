@@ -21,19 +21,23 @@ function describeDateTime({ date, time }: LocalDateTime, wording: ReminderWordin
   });
 }
 
-function buildDoseContent(
-  { doses, intervalDays }: PlannedDoseReminder,
-  wording: ReminderWording,
-): ReminderContent {
+function describeDoseTitle(
+  { doses, intervalDays, isInduction }: PlannedDoseReminder,
+  t: Translate,
+): string {
+  if (intervalDays === null) return t("reminders.dose.daily", { count: doses.length });
+  if (isInduction) return t("reminders.dose.induction");
+  return t("reminders.dose.interval", { interval: describeInterval(intervalDays, t) });
+}
+
+function buildDoseContent(planned: PlannedDoseReminder, wording: ReminderWording): ReminderContent {
+  const { doses } = planned;
   const { t, showsNames } = wording;
   const { date, time, event } = doses[0];
   const isSnoozed = event?.snoozedUntil !== undefined;
   const medicationIds = doses.map(({ medicationId }) => medicationId);
   return {
-    title:
-      intervalDays === null
-        ? t("reminders.dose.daily", { count: doses.length })
-        : t("reminders.dose.interval", { interval: describeInterval(intervalDays, t) }),
+    title: describeDoseTitle(planned, t),
     body: joinDetails([
       showsNames &&
         doses.map((dose) => `${dose.medicationName} ${formatDoseAmount(dose)}`).join(", "),

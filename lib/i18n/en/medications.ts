@@ -17,6 +17,7 @@ export const medications = {
     everyDays_other: "every {{count}} days",
     everyWeeks_one: "every week",
     everyWeeks_other: "every {{count}} weeks",
+    induction: "induction, then {{frequency}}",
     from: "From {{date}}",
     lastDose: "Last dose on {{date}}.",
     courseTotal: "Last dose on {{date}}. These doses are {{amount}} in all.",
@@ -40,12 +41,13 @@ export const medications = {
     taperStep: "taper, step {{stepNumber}} of {{stepCount}}",
     taperNext: "{{amount}} from {{date}}",
     taperEnd: "Last dose on {{date}}",
-    starts: "starts {{date}}",
+    starts: "{{regimen}} from {{date}}",
+    taperStart: "taper from {{date}}",
     ended: "{{status}} after {{date}}",
     nextDate: "Next: {{date}}",
     dueDate: "Was due {{date}}",
     dueToday: "Due today",
-    dueIn_one: "In {{count}} day",
+    dueIn_one: "Due tomorrow",
     dueIn_other: "In {{count}} days",
     overdue_one: "{{count}} day overdue",
     overdue_other: "{{count}} days overdue",
@@ -78,9 +80,8 @@ export const medications = {
     skippedMessage: "{{name}} marked as skipped",
     clearedMessage: "{{name}} is no longer recorded",
     whenTitle: "When was it taken?",
-    whenMessage:
-      "{{name}} was due on {{date}}. For a different day, cancel and tap the name of the dose.",
-    onDate: "On {{date}}",
+    whenMessage: "{{name}} was due on {{date}}.",
+    earlierDay: "An earlier day",
   },
   sites: {
     leftAbdomen: "Left belly",
@@ -222,6 +223,15 @@ export const medications = {
     title: "Methotrexate is taken once a week",
     message:
       "Taking it more often than weekly can be fatal. Check the prescription, and ask the pharmacist or care team before you save this schedule.",
+    shortGap_one:
+      "This puts doses on {{firstDate}} and {{secondDate}}, {{count}} day apart. {{warning}}",
+    shortGap_other:
+      "This puts doses on {{firstDate}} and {{secondDate}}, {{count}} days apart. {{warning}}",
+    keptGap_one:
+      "Methotrexate is taken once a week, and {{date}} is only {{count}} day after that dose. Ask the care team whether the later doses should move.",
+    keptGap_other:
+      "Methotrexate is taken once a week, and {{date}} is only {{count}} days after that dose. Ask the care team whether the later doses should move.",
+    overdue: "Ask the care team before it is taken late.",
     makeWeekly: "Make it weekly",
     confirm: "It’s prescribed this way",
     cancel: "Go back",

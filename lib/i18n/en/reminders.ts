@@ -9,6 +9,8 @@ export const reminders = {
     daily_caregiver_other: "Time for their {{count}} doses",
     interval: "Time for the dose you take {{interval}}",
     interval_caregiver: "Time for the dose they take {{interval}}",
+    induction: "Time for your induction dose",
+    induction_caregiver: "Time for their induction dose",
     due: "Due {{dateTime}}",
     snoozed: "Snoozed",
   },
