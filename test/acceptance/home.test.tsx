@@ -94,7 +94,7 @@ test("a stool entry changes a saved check-in only through Update", async () => {
   await pressButton("Done");
   expect(await readStoredCheckIns(services)).toMatchObject([{ stools: 0, score: 0 }]);
 
-  await pressButton("Update the check-in");
+  await pressButton("Update from the stool log");
   await pressButton("Save");
   expect(await readStoredCheckIns(services)).toMatchObject([{ stools: 1, score: 1 }]);
 });

@@ -47,3 +47,10 @@ test("the chosen theme survives a restart", async () => {
   await pressButton("Settings");
   expect(screen.getByRole("radio", { name: "Appearance: Dark" })).toBeChecked();
 });
+
+test("the plan row states the status of the plan", async () => {
+  await renderApp({ trial: { trialStart: "2027-01-01T08:00:00.000Z" } });
+  await pressButton("Settings");
+
+  expect(screen.getByText("Free trial · 12 days left")).toBeVisible();
+});

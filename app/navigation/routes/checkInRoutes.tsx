@@ -17,7 +17,7 @@ export type CheckInParams = {
   CustomSymptoms: undefined;
   StoolLog: undefined;
   SymptomEditor: { symptomId?: string };
-  WatchCheckIn: { date: LocalDate } | undefined;
+  WatchCheckIn: CheckInRequest | undefined;
 };
 
 export const checkInRoutes = (

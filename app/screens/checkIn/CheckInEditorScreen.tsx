@@ -1,3 +1,4 @@
+import { useNavigationState } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 
@@ -14,7 +15,12 @@ import { CheckInFormContent } from "./CheckInFormContent";
 /** The guard is in the footer, so that the first edit does not render the whole form again. */
 function GuardedFooter({ editor }: { editor: CheckInEditor }): ReactElement {
   const navigation = useStackNavigation();
-  const releaseGuard = useDiscardGuard(useFormState({ control: editor.form.control }).isDirty);
+  const { isDirty } = useFormState({ control: editor.form.control });
+  // Watch mode holds these answers while it is open, and its Save closes both screens.
+  const isWatchModeOpen = useNavigationState(
+    ({ routes }) => routes.at(-1)?.name === "WatchCheckIn",
+  );
+  const releaseGuard = useDiscardGuard(isDirty && !isWatchModeOpen);
   return (
     <CheckInFooter
       editor={editor}
@@ -30,7 +36,10 @@ export function CheckInEditorScreen({ route }: StackScreenProps<"CheckInEditor">
   const t = useTranslate();
   const editor = useCheckInEditor(route.params);
   return (
-    <StackScreen title={t("checkIn.title")} footer={<GuardedFooter editor={editor} />}>
+    <StackScreen
+      title={t("checkIn.title")}
+      footer={editor.status === "ready" && <GuardedFooter editor={editor} />}
+    >
       <CheckInFormContent editor={editor} />
     </StackScreen>
   );

@@ -7,6 +7,7 @@ import { TabScreen } from "@/app/navigation/TabScreen";
 import { CheckInFooter } from "@/lib/features/checkIn/CheckInFooter";
 import { EditObserver } from "@/lib/features/checkIn/EditObserver";
 import { useCheckInEditor } from "@/lib/features/checkIn/useCheckInEditor";
+import { usePerceivedDate } from "@/lib/features/checkIn/usePerceivedDate";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { RADII, SCREEN_INSET, TAB_BAR_HEIGHT } from "@/lib/ui/theme/metrics";
 import { createStyles } from "@/lib/ui/theme/ThemeContext";
@@ -26,12 +27,14 @@ const CheckInTabForm = memo(function CheckInTabForm({ navigation, onEditsChange 
       title={t("checkIn.title")}
       subtitle={t(editor.day.checkIn ? "checkIn.editSubtitle" : "checkIn.newSubtitle")}
       footer={
-        <>
-          <View style={styles.backdrop} />
-          <View style={styles.footer}>
-            <CheckInFooter editor={editor} onSaved={() => navigation.navigate("Home")} />
-          </View>
-        </>
+        editor.status === "ready" && (
+          <>
+            <View style={styles.backdrop} />
+            <View style={styles.footer}>
+              <CheckInFooter editor={editor} onSaved={() => navigation.navigate("Home")} />
+            </View>
+          </>
+        )
       }
     >
       <EditObserver editor={editor} onChange={onEditsChange} />
@@ -40,15 +43,21 @@ const CheckInTabForm = memo(function CheckInTabForm({ navigation, onEditsChange 
   );
 });
 
-/** Each visit opens a new form for the current date, unless the last one has unsaved edits. */
+/** Each visit and each morning opens a new form, unless the last one has unsaved edits. */
 export function CheckInScreen({
   navigation,
   route,
 }: TabScreenProps<"CheckIn">): ReactElement | null {
   const isSelected = useNavigationState((state) => state.routes[state.index]?.key === route.key);
   const [hasEdits, setHasEdits] = useState(false);
+  const currentDate = usePerceivedDate();
+  const [form, setForm] = useState({ key: currentDate, observedDate: currentDate });
+  if (form.observedDate !== currentDate) {
+    setForm({ key: hasEdits ? form.key : currentDate, observedDate: currentDate });
+  }
+
   if (!isSelected && !hasEdits) return null;
-  return <CheckInTabForm navigation={navigation} onEditsChange={setHasEdits} />;
+  return <CheckInTabForm key={form.key} navigation={navigation} onEditsChange={setHasEdits} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { StackScreenProps } from "@/app/navigation/routeTypes";
-import { StackFrame } from "@/app/navigation/StackScreen";
+import { StackFrame, StackScreen } from "@/app/navigation/StackScreen";
 import { useDiscardGuard } from "@/app/navigation/useDiscardGuard";
+import { UnavailableDay } from "@/lib/features/checkIn/UnavailableDay";
 import { useCheckInEditor } from "@/lib/features/checkIn/useCheckInEditor";
 import { WatchCheckIn } from "@/lib/features/watchMode/WatchCheckIn";
 import { useTranslate } from "@/lib/i18n/useTranslate";
@@ -19,6 +20,14 @@ export function WatchCheckInScreen({
   const hasHeader = useWindowDimensions().height >= MIN_HEIGHT_FOR_HEADER;
   const editor = useCheckInEditor(route.params);
   const releaseGuard = useDiscardGuard(editor.form.formState.isDirty);
+
+  if (editor.status !== "ready") {
+    return (
+      <StackScreen title={t("checkIn.watch.title")}>
+        <UnavailableDay status={editor.status} />
+      </StackScreen>
+    );
+  }
 
   const face = (
     <View style={styles.center}>

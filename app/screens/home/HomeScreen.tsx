@@ -3,19 +3,18 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 
 import type { TabScreenProps } from "@/app/navigation/routeTypes";
 import { TabScreen } from "@/app/navigation/TabScreen";
-import type { CheckInRequest } from "@/lib/features/checkIn/useCheckInEditor";
+import { useHideSnackbarOnBlur } from "@/app/screens/checkIn/useHideSnackbarOnBlur";
 import { CoachMarkTarget } from "@/lib/features/home/CoachMarkTarget";
 import { QuickActions } from "@/lib/features/home/QuickActions";
-import { StoolLogUpdateNotice } from "@/lib/features/home/StoolLogUpdateNotice";
 import { TodayCard } from "@/lib/features/home/TodayCard";
 import { useCoachMarks } from "@/lib/features/home/useCoachMarks";
 import { useTodayModel } from "@/lib/features/home/useTodayModel";
 import { RangePlaceholder } from "@/lib/features/shell/RangePlaceholder";
 import { useToday } from "@/lib/features/shell/storeHooks";
+import { useWarningDay } from "@/lib/features/warningSigns/useWarningDay";
 import { WarningNotice } from "@/lib/features/warningSigns/WarningNotice";
 import { formatMonthDay, formatWeekday } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
-import { useSnackbar } from "@/lib/ui/Snackbar";
 
 import { HomeFlareRisk } from "./HomeFlareRisk";
 import { HomeNextDose } from "./HomeNextDose";
@@ -24,9 +23,8 @@ import { HomeTip } from "./HomeTip";
 export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement {
   const t = useTranslate();
   const today = useToday();
-  const showSnackbar = useSnackbar();
   const { status, model } = useTodayModel();
-  const { warningDay, outdatedDate } = model;
+  const warningDay = useWarningDay();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const targetProps = {
     coachMarks: useCoachMarks(),
@@ -34,10 +32,30 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
     onShow: (offset: number) => scrollRef.current?.scrollTo({ y: warningDay ? 0 : offset }),
   };
 
-  function openCheckIn(request: CheckInRequest): void {
-    showSnackbar(null);
-    navigation.navigate("CheckInEditor", request);
-  }
+  useHideSnackbarOnBlur();
+
+  const todayCard = (
+    <CoachMarkTarget key="today" id="today" {...targetProps}>
+      {status === "ready" ? (
+        <TodayCard
+          model={model}
+          onCheckIn={(request) => navigation.navigate("CheckInEditor", request)}
+          onOpenDay={(date) => navigation.navigate("CheckInDetail", { date })}
+          onOpenHistory={() => navigation.navigate("CheckInHistory")}
+        />
+      ) : (
+        <RangePlaceholder status={status} />
+      )}
+    </CoachMarkTarget>
+  );
+  const quickActions = (
+    <CoachMarkTarget key="quickActions" id="quickActions" {...targetProps}>
+      <QuickActions
+        onOpenRestroomCard={() => navigation.navigate("RestroomCard")}
+        onOpenStoolLog={() => navigation.navigate("StoolLog")}
+      />
+    </CoachMarkTarget>
+  );
 
   return (
     <TabScreen
@@ -46,36 +64,10 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
       scrollRef={scrollRef}
     >
       {warningDay && (
-        <WarningNotice
-          date={warningDay.date}
-          signs={warningDay.warningSigns}
-          onAddNumber={() => navigation.navigate("Profile")}
-        />
+        <WarningNotice {...warningDay} onAddNumber={() => navigation.navigate("Profile")} />
       )}
-      <CoachMarkTarget id="today" {...targetProps}>
-        {status === "ready" ? (
-          <TodayCard
-            model={model}
-            onCheckIn={openCheckIn}
-            onOpenDay={(date) => navigation.navigate("CheckInDetail", { date })}
-            onOpenHistory={() => navigation.navigate("CheckInHistory")}
-          />
-        ) : (
-          <RangePlaceholder status={status} />
-        )}
-      </CoachMarkTarget>
-      <CoachMarkTarget id="quickActions" {...targetProps}>
-        <QuickActions
-          onOpenRestroomCard={() => navigation.navigate("RestroomCard")}
-          onOpenStoolLog={() => navigation.navigate("StoolLog")}
-        />
-      </CoachMarkTarget>
-      {outdatedDate !== null && (
-        <StoolLogUpdateNotice
-          date={outdatedDate}
-          onUpdate={() => openCheckIn({ date: outdatedDate, prefill: "stoolLog" })}
-        />
-      )}
+      {/* A warning takes the place of today's card, so that the quick actions stay within reach. */}
+      {warningDay ? [quickActions, todayCard] : [todayCard, quickActions]}
       <CoachMarkTarget id="flareRisk" {...targetProps}>
         <HomeFlareRisk />
       </CoachMarkTarget>

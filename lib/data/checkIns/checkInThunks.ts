@@ -71,6 +71,10 @@ export function deleteCheckIn(checkIn: CheckIn): AppThunk<Promise<void>> {
   };
 }
 
-export function listCheckInMonths(): AppThunk<Promise<MonthKey[]>> {
-  return (_dispatch, _getState, { keyValueStore }) => listStoredMonths(keyValueStore, "checkIns");
+/** The stored months of check-ins and of stool entries. A month that has both is listed twice. */
+export function listEntryMonths(): AppThunk<Promise<MonthKey[]>> {
+  return async (_dispatch, _getState, { keyValueStore }) => [
+    ...(await listStoredMonths(keyValueStore, "checkIns")),
+    ...(await listStoredMonths(keyValueStore, "stoolEntries")),
+  ];
 }

@@ -11,6 +11,11 @@ export function getEditableRange(today: LocalDate): DateRange {
   return { startDate: addDays(today, -MAX_BACKDATE_DAYS), endDate: today };
 }
 
+/** Includes tomorrow, which has records after a westward flight has turned the date back. */
+export function getRecentEntryRange(today: LocalDate): DateRange {
+  return { ...getEditableRange(today), endDate: addDays(today, 1) };
+}
+
 export function isLateNight(time: LocalTime): boolean {
   return time < LATE_NIGHT_END;
 }

@@ -14,6 +14,7 @@ import { FindingsCard } from "./FindingsCard";
 import { LevelField } from "./LevelField";
 import { ScaleQuestion } from "./ScaleQuestion";
 import { StoolCountsCard } from "./StoolCountsCard";
+import { UnavailableDay } from "./UnavailableDay";
 import type { CheckInEditor } from "./useCheckInEditor";
 
 type Props = { editor: CheckInEditor; onManageSymptoms: () => void; onOpenWatchMode: () => void };
@@ -24,8 +25,17 @@ export function CheckInForm({ editor, onManageSymptoms, onOpenWatchMode }: Props
   const validateNote = ({ length }: string): true | string =>
     length <= MAX_NOTE_LENGTH || t("checkIn.noteTooLong", { max: MAX_NOTE_LENGTH, length });
 
+  if (editor.status !== "ready") {
+    return (
+      <>
+        <DaySelector editor={editor} />
+        <UnavailableDay status={editor.status} />
+      </>
+    );
+  }
   return (
     <>
+      {" "}
       <DaySelector
         editor={editor}
         trailing={

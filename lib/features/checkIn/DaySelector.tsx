@@ -51,7 +51,7 @@ function DaySheet({ days, selectedDate, onSelect, onClose }: SheetProps): ReactE
   );
 }
 
-type Props = { editor: CheckInEditor; trailing: ReactNode };
+type Props = { editor: CheckInEditor; trailing?: ReactNode };
 
 export function DaySelector({ editor, trailing }: Props): ReactElement {
   const t = useTranslate();

@@ -9,7 +9,7 @@ import {
 } from "@/lib/domain/checkIns/checkInDraft";
 import type { ScoredDay } from "@/lib/features/scores/buildScoredDays";
 
-/** `previousDay` copies the day before. `stoolLog` raises a saved check-in to its stool entries. */
+/** `previousDay` copies `previousCheckIn`. `stoolLog` raises a saved check-in to its stool entries. */
 export type Prefill = "previousDay" | "stoolLog";
 
 type DraftSources = {

@@ -1,8 +1,9 @@
 import type { CheckIn } from "@/lib/contracts/checkIn";
 import { CheckInDateError, saveCheckIn } from "@/lib/data/checkIns/checkInThunks";
-import { useAppDispatch } from "@/lib/features/shell/storeHooks";
+import { useAppDispatch, useToday } from "@/lib/features/shell/storeHooks";
 import { describeSaveError, useAction, type Action } from "@/lib/features/shell/useAction";
 import { useSaveFeedback } from "@/lib/features/shell/useSaveFeedback";
+import { formatWeekdayDate } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 
 import type { CheckInEditor } from "./useCheckInEditor";
@@ -14,6 +15,7 @@ export function useSaveCheckIn(
 ): Action<[]> {
   const t = useTranslate();
   const dispatch = useAppDispatch();
+  const today = useToday();
   const confirmSave = useSaveFeedback();
   return useAction(
     form.handleSubmit(async (draft) => {
@@ -21,7 +23,9 @@ export function useSaveCheckIn(
         saveCheckIn({ date: day.date, draft, condition, source, openedDate }),
       );
       form.reset(draft, { keepDirtyValues: false });
-      confirmSave({ text: t("checkIn.saved", { scoreType, score }) });
+      const messageKey = day.date === today ? "checkIn.saved" : "checkIn.savedForDay";
+      const dayText = formatWeekdayDate(day.date, today);
+      confirmSave({ text: t(messageKey, { day: dayText, scoreType, score }) });
       onSaved();
     }),
     {

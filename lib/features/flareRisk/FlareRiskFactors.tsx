@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { BandPill } from "@/lib/features/scores/BandPill";
 import { useToday } from "@/lib/features/shell/storeHooks";
+import { StatusRow } from "@/lib/features/wearables/StatusRow";
 import { formatRelativeDate } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { ListCard } from "@/lib/ui/ListCard";
@@ -29,16 +30,14 @@ export function FlareRiskFactors({ model, onCheckIn, onOpenWearableSetup }: Prop
       <SectionHeader title={t("flareRisk.symptoms.title")} />
       <ListCard>
         {scoreTrend ? (
-          <ListRow
+          <StatusRow
             icon="clipboard"
-            title={t("flareRisk.symptoms.score", {
+            title={t("checkIn.score", {
               scoreType: scoreTrend.latest.scoreType,
               score: scoreTrend.latest.score,
             })}
             subtitle={formatRelativeDate(scoreTrend.latest.date, today, t)}
-            trailing={
-              <BandPill band={scoreTrend.band} hasWarningSigns={model.warningDay !== null} />
-            }
+            pill={<BandPill band={scoreTrend.band} hasWarningSigns={model.warningDay !== null} />}
           />
         ) : (
           <ListRow

@@ -53,10 +53,10 @@ export function MetricComparisonRow({ metric }: { metric: MetricModel }): ReactE
     <Column accessible gap={8} style={{ paddingVertical: 14 }}>
       <Row gap={8}>
         <Icon name={METRIC_ICONS[kind]} size={18} color={zScore === null ? "secondary" : tone} />
-        <Text variant="bodyStrong" style={{ flex: 1 }}>
-          {getMetricName(kind, t)}
-        </Text>
-        <Text variant="heading">{formatMetricValue(kind, recentMean, t)}</Text>
+        <Row gap={4} justify="space-between" isFlexible isWrapping>
+          <Text variant="bodyStrong">{getMetricName(kind, t)}</Text>
+          <Text variant="heading">{formatMetricValue(kind, recentMean, t)}</Text>
+        </Row>
       </Row>
       {zScore !== null && <UsualRangeGauge zScore={zScore} tone={tone} />}
       {zScore === null && progress > 0 && (

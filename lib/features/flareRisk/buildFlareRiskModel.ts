@@ -1,9 +1,6 @@
 import type { CheckIn, StoolEntry } from "@/lib/contracts/checkIn";
 import type { HealthSample, WearableLink } from "@/lib/contracts/health";
-import {
-  getComparisonWindows,
-  type BaselineComparison,
-} from "@/lib/domain/health/compareWithBaseline";
+import type { BaselineComparison } from "@/lib/domain/health/compareWithBaseline";
 import {
   countDaysUntilComparable,
   MAX_DAYS_UNTIL_COMPARABLE,
@@ -17,14 +14,15 @@ import {
   type RiskLevel,
 } from "@/lib/domain/insights/assessFlareRisk";
 import type { ScoreTrend } from "@/lib/domain/insights/assessScoreTrend";
-import { detectWarningSigns, type WarningSign } from "@/lib/domain/scoring/detectWarningSigns";
+import { findWarningDay, type WarningDay } from "@/lib/domain/scoring/findWarningDay";
 import { getBandTone } from "@/lib/features/scores/getBandTone";
 import type { Translate } from "@/lib/i18n/translate";
-import { addDays, getEarlierDate, listDates, type LocalDate } from "@/lib/time/localDate";
+import type { LocalDate } from "@/lib/time/localDate";
 import type { Tone } from "@/lib/ui/theme/colors";
 
 import {
   describeAdverseChanges,
+  describeNoChange,
   describeScore,
   describeTypicalMetrics,
   describeWarningSign,
@@ -39,8 +37,6 @@ export type MetricModel = BaselineComparison & {
   /** From 0 without a sample to 1 with a z-score. */
   progress: number;
 };
-
-type WarningDay = { date: LocalDate; signs: WarningSign[] };
 
 export type FlareRiskModel = {
   status: FlareRiskStatus;
@@ -57,7 +53,7 @@ export type FlareRiskModel = {
   deniedMetrics: FlareMetric[];
 };
 
-/** The records cover the comparison window that ends on `date`. */
+/** The records cover the comparison window that ends on `date`, and `getRecentEntryRange`. */
 export type FlareRiskRecords = {
   date: LocalDate;
   checkIns: readonly CheckIn[];
@@ -74,25 +70,6 @@ export const STATUS_TONES: Record<FlareRiskStatus, Tone> = {
   elevated: "critical",
   warningSign: "critical",
 };
-
-/**
- * The latest day with a warning sign. Today and yesterday always count. An earlier day of the recent
- * window counts unless a later check-in exists.
- */
-function findWarningDay(
-  records: FlareRiskRecords,
-  scoreTrend: ScoreTrend | null,
-): WarningDay | null {
-  const startDate = scoreTrend
-    ? getEarlierDate(scoreTrend.latest.date, addDays(records.date, -1))
-    : getComparisonWindows(records.date).recent.startDate;
-  const days = listDates({ startDate, endDate: records.date }).map((date) => {
-    const checkIn = records.checkIns.find((candidate) => candidate.date === date);
-    const stoolEntries = records.stoolEntries.filter((entry) => entry.date === date);
-    return { date, signs: detectWarningSigns(checkIn, stoolEntries) };
-  });
-  return days.findLast(({ signs }) => signs.length > 0) ?? null;
-}
 
 function getStatus(analysis: FlareRiskAnalysis, hasWarningSigns: boolean): FlareRiskStatus {
   const { riskLevel, scoreTrend } = analysis;
@@ -127,13 +104,10 @@ function listFindings(facts: ModelFacts, analysis: FlareRiskAnalysis, t: Transla
   findings.push(...describeAdverseChanges(analysis, t));
 
   if (status === "insufficientData") findings.push({ text: describeMissingData(facts, t) });
-  if (status === "low") {
-    const text = t("flareRisk.findings.noChange");
-    findings.push({ text, emphasis: text });
-  }
-  if (status === "low" || status === "watch") {
-    findings.push(...describeTypicalMetrics(analysis, t));
-    if (!scoreTrend) findings.push({ text: t("flareRisk.findings.noCheckIn") });
+  if (status === "low") findings.push(describeNoChange(analysis, t));
+  if (status === "watch") findings.push(...describeTypicalMetrics(analysis, t));
+  if ((status === "low" || status === "watch") && !scoreTrend) {
+    findings.push({ text: t("flareRisk.findings.noCheckIn") });
   }
   return findings;
 }
@@ -143,7 +117,7 @@ export function buildFlareRiskModel(records: FlareRiskRecords, t: Translate): Fl
   const healthSamples = filterGrantedSamples(records.healthSamples, wearableLink);
   const analysis = analyzeFlareRisk({ date, checkIns, healthSamples });
   const { scoreTrend } = analysis;
-  const warningDay = findWarningDay(records, scoreTrend);
+  const warningDay = findWarningDay(date, checkIns, records.stoolEntries);
   const status = getStatus(analysis, warningDay !== null);
 
   const grantedMetrics = wearableLink?.grantedMetrics ?? [];

@@ -8,9 +8,10 @@ import {
 } from "@/lib/domain/insights/assessFlareRisk";
 import type { ScoreTrend } from "@/lib/domain/insights/assessScoreTrend";
 import { formatMetricDifference } from "@/lib/features/wearables/metricPresentation";
+import { formatMonthDay } from "@/lib/i18n/format";
 import type { Translate } from "@/lib/i18n/translate";
 
-/** One sentence. `emphasis` is the part of `text` that is set in bold. */
+/** One paragraph. `emphasis` is the part of `text` that is set in bold. */
 export type Finding = { text: string; emphasis?: string };
 
 function capitalizeSentence(text: string): string {
@@ -44,7 +45,11 @@ export function describeScore(trend: ScoreTrend, t: Translate): Finding {
   const values = { scoreType, score, emphasis };
   const text =
     trend.isRising && trend.previous
-      ? t("flareRisk.findings.risingScore", { ...values, previousScore: trend.previous.score })
+      ? t("flareRisk.findings.risingScore", {
+          ...values,
+          previousScore: trend.previous.score,
+          previousDate: formatMonthDay(trend.previous.date),
+        })
       : t("flareRisk.findings.currentScore", values);
   return { text, emphasis };
 }
@@ -73,4 +78,10 @@ export function describeTypicalMetrics(analysis: FlareRiskAnalysis, t: Translate
   const names = formatMetricNames(metrics, t);
   const text = t("flareRisk.findings.typical", { names, count: metrics.length });
   return [{ text: capitalizeSentence(text) }];
+}
+
+export function describeNoChange(analysis: FlareRiskAnalysis, t: Translate): Finding {
+  const emphasis = t("flareRisk.findings.noChange");
+  const typicalSentences = describeTypicalMetrics(analysis, t).map(({ text }) => text);
+  return { text: [emphasis, ...typicalSentences].join(" "), emphasis };
 }

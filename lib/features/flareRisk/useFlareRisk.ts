@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { getRecentEntryRange } from "@/lib/domain/checkIns/checkInDates";
 import { getComparisonWindows } from "@/lib/domain/health/compareWithBaseline";
 import { useDocument, useIsDocumentUnreadable, useToday } from "@/lib/features/shell/storeHooks";
 import { combineStatuses, useRecords } from "@/lib/features/shell/useRecords";
@@ -14,8 +15,9 @@ export function useFlareRisk(): FlareRiskResult {
   const t = useTranslate();
   const date = useToday();
   const windows = getComparisonWindows(date);
-  const checkIns = useRecords("checkIns", windows.whole);
-  const stoolEntries = useRecords("stoolEntries", windows.recent);
+  const entryRange = getRecentEntryRange(date);
+  const checkIns = useRecords("checkIns", { ...windows.whole, endDate: entryRange.endDate });
+  const stoolEntries = useRecords("stoolEntries", entryRange);
   const healthSamples = useRecords("healthSamples", windows.whole);
   const wearableLink = useDocument("wearableLink");
   const isLinkUnreadable = useIsDocumentUnreadable("wearableLink");

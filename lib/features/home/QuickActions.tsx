@@ -1,33 +1,48 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 
 import type { StoolEntry } from "@/lib/contracts/checkIn";
 import { useScoredDay } from "@/lib/features/scores/useScoredDays";
 import { useToday } from "@/lib/features/shell/storeHooks";
-import { useTimeFormatter } from "@/lib/features/shell/useTimeFormatter";
 import { StoolEntrySheet } from "@/lib/features/stoolLog/StoolEntrySheet";
 import { useLogStool } from "@/lib/features/stoolLog/useLogStool";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Card } from "@/lib/ui/Card";
-import { Icon, type IconName } from "@/lib/ui/Icon";
+import type { IconName } from "@/lib/ui/Icon";
+import { IconButton } from "@/lib/ui/IconButton";
 import { IconTile } from "@/lib/ui/IconTile";
 import { Column, Row } from "@/lib/ui/Layout";
 import { Text } from "@/lib/ui/Text";
-import { MIN_TARGET_SIZE } from "@/lib/ui/theme/metrics";
 import { createStyles } from "@/lib/ui/theme/ThemeContext";
+import { Touchable } from "@/lib/ui/Touchable";
 
-type TileProps = { icon: IconName; title: string; subtitle: string; onPress: () => void };
+type TileProps = {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+  /** A second control at the end of the tile. */
+  children?: ReactNode;
+};
 
-function ActionTile({ icon, title, subtitle, onPress }: TileProps): ReactElement {
+function ActionTile({ icon, title, subtitle, onPress, children }: TileProps): ReactElement {
   const styles = useStyles();
   return (
-    <Card accessibilityLabel={`${title}, ${subtitle}`} onPress={onPress} style={styles.tile}>
-      <IconTile icon={icon} />
-      <Column gap={0}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="secondary">
-          {subtitle}
-        </Text>
-      </Column>
+    <Card style={styles.tile}>
+      <Touchable
+        aria-label={`${title}, ${subtitle}`}
+        onPress={() => onPress()}
+        style={styles.action}
+      >
+        <IconTile icon={icon} size={32} />
+        <Column gap={0} style={styles.labels}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
+        </Column>
+      </Touchable>
+      {children}
     </Card>
   );
 }
@@ -37,20 +52,27 @@ type Props = { onOpenRestroomCard: () => void; onOpenStoolLog: () => void };
 export function QuickActions({ onOpenRestroomCard, onOpenStoolLog }: Props): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const formatTime = useTimeFormatter();
   const { stoolEntries } = useScoredDay(useToday()).day;
-  const lastEntry = stoolEntries.at(-1);
   const [openedEntry, setOpenedEntry] = useState<StoolEntry | null>(null);
   const logStool = useLogStool(setOpenedEntry);
   return (
-    <Column>
+    <>
       <Row isWrapping align="stretch">
         <ActionTile
           icon="add"
           title={t("checkIn.stoolLog.log")}
           subtitle={t("checkIn.stoolLog.todayCount", { count: stoolEntries.length })}
           onPress={logStool.run}
-        />
+        >
+          <View style={styles.logButton}>
+            <IconButton
+              icon="list"
+              color="accent"
+              label={t("checkIn.stoolLog.title")}
+              onPress={onOpenStoolLog}
+            />
+          </View>
+        </ActionTile>
         <ActionTile
           icon="card"
           title={t("home.restroom")}
@@ -58,36 +80,26 @@ export function QuickActions({ onOpenRestroomCard, onOpenStoolLog }: Props): Rea
           onPress={onOpenRestroomCard}
         />
       </Row>
-      {lastEntry && (
-        <Card onPress={onOpenStoolLog} style={styles.logLink}>
-          <Text variant="captionStrong">{t("checkIn.stoolLog.title")}</Text>
-          <Text variant="caption" color="secondary" style={styles.logHint}>
-            {t("home.stoolLogHint", { time: formatTime(lastEntry.time) })}
-          </Text>
-          <Icon name="chevron-forward" size={18} color="secondary" />
-        </Card>
-      )}
+
       {openedEntry && (
         <StoolEntrySheet openedEntry={openedEntry} onClose={() => setOpenedEntry(null)} />
       )}
-    </Column>
+    </>
   );
 }
 
-const useStyles = createStyles(() => ({
-  tile: {
+const useStyles = createStyles((colors) => ({
+  tile: { flexGrow: 1, maxWidth: "100%", padding: 0, gap: 0, flexDirection: "row" },
+  action: {
     flexGrow: 1,
-    minWidth: "45%",
-    padding: 12,
-    gap: 10,
+    flexShrink: 1,
+    paddingVertical: 12,
+    paddingLeft: 10,
+    paddingRight: 6,
+    gap: 8,
     flexDirection: "row",
     alignItems: "center",
   },
-  logLink: {
-    minHeight: MIN_TARGET_SIZE,
-    paddingVertical: 8,
-    flexDirection: "row",
-    alignItems: "center",
-  },
-  logHint: { flex: 1 },
+  labels: { flexShrink: 1 },
+  logButton: { justifyContent: "center", borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -15,10 +15,9 @@ export type TodayModel = {
   hasCheckIns: boolean;
   isCheckedIn: boolean;
   canRepeatYesterday: boolean;
-  /** Today or yesterday, when its stool entries exceed its saved check-in. */
-  outdatedDate: LocalDate | null;
-  /** Today with a warning sign, or yesterday with one until today has a check-in. */
-  warningDay: ScoredDay | null;
+  /** True when the day's stool entries exceed its saved check-in. */
+  isTodayOutdated: boolean;
+  isYesterdayOutdated: boolean;
 };
 
 type TodayInput = {
@@ -28,18 +27,17 @@ type TodayInput = {
   hasCheckIns: boolean;
 };
 
+function isOutdated(day: ScoredDay | undefined): boolean {
+  return day?.checkIn !== undefined && isExceededByStoolLog(day.checkIn, day.stoolEntries);
+}
+
 export function buildTodayModel(
   { today, week, scoreType, hasCheckIns }: TodayInput,
   t: Translate,
 ): TodayModel {
-  const latestDays = week.slice(-2).reverse();
-  const [currentDay, previousDay] = latestDays;
+  const [previousDay, currentDay] = week.slice(-2);
   const isCheckedIn = currentDay?.checkIn !== undefined;
   const lastScoredDay = week.findLast(({ checkIn }) => checkIn);
-  const outdatedDay = latestDays.find(
-    ({ checkIn, stoolEntries }) => checkIn && isExceededByStoolLog(checkIn, stoolEntries),
-  );
-  const warningCandidates = isCheckedIn ? latestDays.slice(0, 1) : latestDays;
 
   const heading = hasCheckIns
     ? {
@@ -56,7 +54,7 @@ export function buildTodayModel(
     hasCheckIns,
     isCheckedIn,
     canRepeatYesterday: !isCheckedIn && previousDay?.checkIn?.scoreType === scoreType,
-    outdatedDate: outdatedDay?.date ?? null,
-    warningDay: warningCandidates.find(({ warningSigns }) => warningSigns.length > 0) ?? null,
+    isTodayOutdated: isOutdated(currentDay),
+    isYesterdayOutdated: isOutdated(previousDay),
   };
 }

@@ -12,7 +12,11 @@ export function describeScoredDay(
   t: Translate,
 ): string {
   const day = formatRelativeDate(date, today, t);
-  if (!checkIn) return t("home.dayWithoutCheckIn", { day });
+  if (!checkIn) {
+    return t(warningSigns.length > 0 ? "home.warningWithoutCheckIn" : "home.dayWithoutCheckIn", {
+      day,
+    });
+  }
   const { scoreType, score } = checkIn;
   if (warningSigns.length > 0) return t("home.warningSummary", { day, scoreType, score });
   const band = t(`common.bands.${getScoreBand(checkIn)}`).toLowerCase();

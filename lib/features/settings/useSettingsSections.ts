@@ -1,4 +1,12 @@
+import { HEALTH_METRICS, type WearableLink } from "@/lib/contracts/health";
+import { listActiveSymptoms } from "@/lib/domain/checkIns/listActiveSymptoms";
+import {
+  useIsQuotaReadable,
+  useReportQuota,
+  useReportQuotaDescription,
+} from "@/lib/features/billing/useReportQuota";
 import { useDocument, useProfile } from "@/lib/features/shell/storeHooks";
+import type { Translate } from "@/lib/i18n/translate";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import type { IconName } from "@/lib/ui/Icon";
 
@@ -15,12 +23,33 @@ type Destination =
 type SettingsRow = { destination: Destination; icon: IconName; title: string; subtitle: string };
 type SettingsSection = { title: string; rows: SettingsRow[] };
 
+function describeWearableLink(link: WearableLink | null, t: Translate): string {
+  if (!link) return t("settings.notLinked");
+  const count = link.grantedMetrics.length;
+  return t("wearables.status.title", { count, total: HEALTH_METRICS.length });
+}
+
+/** `Free trial · 12 days left` */
+function usePlanSummary(): string {
+  const t = useTranslate();
+  const { entitlement } = useReportQuota();
+  const quotaDescription = useReportQuotaDescription();
+  if (!useIsQuotaReadable()) return t("settings.planHint");
+  const detail =
+    entitlement.status === "trial"
+      ? t("settings.trialDaysLeft", { count: entitlement.daysLeft })
+      : quotaDescription;
+  return `${t(`billing.statusNames.${entitlement.status}`)} · ${detail}`;
+}
+
 export function useSettingsSections(): SettingsSection[] {
   const t = useTranslate();
   const { careeName, condition, careTeamPhone } = useProfile();
-  const symptomCount = useDocument("customSymptoms").filter(({ archived }) => !archived).length;
+  const symptomCount = listActiveSymptoms(useDocument("customSymptoms")).length;
   const wearableLink = useDocument("wearableLink");
   const clinicLink = useDocument("clinicLink");
+
+  const planSummary = usePlanSummary();
 
   const buildRow = (
     destination: Destination,
@@ -31,7 +60,6 @@ export function useSettingsSections(): SettingsSection[] {
   const profileSummary = [careeName, t(`common.conditions.${condition}`)]
     .filter(Boolean)
     .join(" · ");
-  const notLinked = t("settings.notLinked");
 
   return [
     {
@@ -65,20 +93,20 @@ export function useSettingsSections(): SettingsSection[] {
           "WearableSetup",
           "watch",
           t("settings.wearable"),
-          wearableLink ? t("settings.wearableLinked") : notLinked,
+          describeWearableLink(wearableLink, t),
         ),
         buildRow(
           "ClinicSync",
           "business",
           t("settings.clinic"),
-          clinicLink?.clinicName ?? notLinked,
+          clinicLink?.clinicName ?? t("settings.notLinked"),
         ),
       ],
     },
     {
       title: t("common.appName"),
       rows: [
-        buildRow("Paywall", "star", t("settings.plan"), t("settings.planHint")),
+        buildRow("Paywall", "star", t("settings.plan"), planSummary),
         buildRow("Privacy", "lock-closed", t("settings.privacy"), t("settings.privacyHint")),
         buildRow(
           "About",

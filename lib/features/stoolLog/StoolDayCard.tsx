@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import type { StoolEntry } from "@/lib/contracts/checkIn";
 import { describeLabeledLevel } from "@/lib/features/checkIn/answerLevels";
@@ -13,6 +13,8 @@ import { ListCard } from "@/lib/ui/ListCard";
 import { ListRow } from "@/lib/ui/ListRow";
 import { SectionHeader } from "@/lib/ui/SectionHeader";
 
+import { StoolEntrySheet } from "./StoolEntrySheet";
+
 function describeEntry(entry: StoolEntry, t: Translate): string {
   const details = [
     entry.isLiquid && t("checkIn.stoolLog.liquid"),
@@ -23,12 +25,11 @@ function describeEntry(entry: StoolEntry, t: Translate): string {
   return details.filter(Boolean).join(" · ") || t("checkIn.stoolLog.noDetails");
 }
 
-type Props = { day: ScoredDay; onOpenEntry?: (entry: StoolEntry) => void };
-
 /** One day's entries, newest first. */
-export function StoolDayCard({ day, onOpenEntry }: Props): ReactElement {
+export function StoolDayCard({ day }: { day: ScoredDay }): ReactElement {
   const t = useTranslate();
   const formatTime = useTimeFormatter();
+  const [openedEntry, setOpenedEntry] = useState<StoolEntry | null>(null);
   const title = t("checkIn.stoolLog.dayTitle", {
     day: formatRelativeDate(day.date, useToday(), t),
     count: day.stoolEntries.length,
@@ -44,10 +45,13 @@ export function StoolDayCard({ day, onOpenEntry }: Props): ReactElement {
             tone={entry.blood > 0 ? "critical" : "accent"}
             title={formatTime(entry.time)}
             subtitle={describeEntry(entry, t)}
-            onPress={onOpenEntry && (() => onOpenEntry(entry))}
+            onPress={() => setOpenedEntry(entry)}
           />
         ))}
       </ListCard>
+      {openedEntry && (
+        <StoolEntrySheet openedEntry={openedEntry} onClose={() => setOpenedEntry(null)} />
+      )}
     </Column>
   );
 }

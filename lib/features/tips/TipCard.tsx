@@ -28,23 +28,23 @@ export function TipCard({ tip }: { tip: TipModel }): ReactElement {
   });
 
   return (
-    <Card>
-      <Row>
-        <IconTile icon="bulb" tone="biologic" />
-        <Text variant="heading" role="heading" style={styles.title}>
-          {t("tips.title")}
-        </Text>
-        <View style={styles.dismissButton}>
-          <IconButton
-            icon="close"
-            color="secondary"
-            label={t("tips.dismiss")}
-            onPress={dismissTip.run}
-          />
-        </View>
-      </Row>
-      <Column gap={6}>
-        <Text>{tip.message}</Text>
+    <Card style={styles.card}>
+      <IconTile icon="bulb" tone="biologic" />
+      <Column gap={2} isFlexible>
+        <Row gap={0}>
+          <Text variant="bodyStrong" role="heading" style={styles.title}>
+            {t("tips.title")}
+          </Text>
+          <View style={styles.dismissButton}>
+            <IconButton
+              icon="close"
+              color="secondary"
+              label={t("tips.dismiss")}
+              onPress={dismissTip.run}
+            />
+          </View>
+        </Row>
+        <Text variant="caption">{tip.message}</Text>
         <Text variant="caption" color="secondary">
           {tip.evidence}
         </Text>
@@ -54,6 +54,7 @@ export function TipCard({ tip }: { tip: TipModel }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { flexDirection: "row" },
   title: { flex: 1 },
-  dismissButton: { marginVertical: -4, marginRight: -10 },
+  dismissButton: { marginVertical: -14, marginRight: -12 },
 });

@@ -85,6 +85,7 @@ export function buildSymptomTrends(
     ["pain", buildSeverityScale(context, "pain")],
     ["stools", buildCountScale(context)],
     ["liquidStools", buildCountScale(context)],
+    ["nightStools", buildCountScale(context)],
     ["urgency", buildSeverityScale(context, "urgency")],
     ["blood", buildSeverityScale(context, "blood")],
   ] as const;

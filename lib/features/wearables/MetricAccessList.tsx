@@ -7,12 +7,12 @@ import { useRecords } from "@/lib/features/shell/useRecords";
 import { formatRelativeDate } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { getTrailingRange } from "@/lib/time/localDate";
-import { ListRow } from "@/lib/ui/ListRow";
 import { Notice } from "@/lib/ui/Notice";
 import { Pill } from "@/lib/ui/Pill";
 
 import { MetricGroups } from "./MetricGroups";
 import { formatMetricValue, getMetricName, METRIC_ICONS } from "./metricPresentation";
+import { StatusRow } from "./StatusRow";
 
 const LATEST_SAMPLE_WINDOW_DAYS = 30;
 
@@ -40,13 +40,13 @@ export function MetricAccessList({ link }: { link: WearableLink }): ReactElement
     }
 
     return (
-      <ListRow
+      <StatusRow
         key={metric}
         icon={METRIC_ICONS[kind]}
         tone={isGranted ? "accent" : "neutral"}
         title={getMetricName(kind, t)}
         subtitle={describeLatest()}
-        trailing={
+        pill={
           <Pill
             label={t(isGranted ? "wearables.access.granted" : "wearables.access.denied")}
             tone={isGranted ? "positive" : "neutral"}

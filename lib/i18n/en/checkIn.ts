@@ -1,9 +1,15 @@
 export const checkIn = {
   title: "Check-in",
-  newSubtitle: "Takes half a minute",
-  editSubtitle: "Editing a saved day",
+  newSubtitle: "Not saved yet",
+  editSubtitle: "Already saved",
   score: "{{scoreType}} {{score}}",
   saved: "Check-in saved: {{scoreType}} {{score}}",
+  savedForDay: "Saved for {{day}}: {{scoreType}} {{score}}",
+  unreadable: {
+    title: "This day can’t be opened",
+    message:
+      "The check-ins of its month can’t be read, and saving would overwrite them. They have been left untouched. The stool log is stored separately.",
+  },
   dateRejected: "A check-in can be for today or one of the 7 days before it. Choose another day.",
   day: {
     change: "Change day: {{day}}",
@@ -79,6 +85,8 @@ export const checkIn = {
     lastBandRange: "{{min}} or more",
     limits:
       "The score is self-reported and is not a diagnosis. The index is meant for adults without a stoma or pouch, and a low score does not rule out a problem.",
+    limits_caregiver:
+      "The score comes from your answers and is not a diagnosis. The index is meant for adults without a stoma or pouch, and a low score does not rule out a problem.",
   },
   warning: {
     title: "Contact your care team today",
@@ -92,7 +100,7 @@ export const checkIn = {
     label: "Warning sign",
     signs: {
       frequentBloodyStools: "six or more stools, with blood",
-      heavyBleeding: "blood in most stools",
+      heavyBleeding: "a lot of blood in the stool",
       severePain: "severe belly pain",
       tenderMass: "a tender lump in the belly",
       abscess: "an abscess",
@@ -163,7 +171,9 @@ export const checkIn = {
     summary_one: "{{count}} stool · pain: {{pain}} · energy {{energy}}",
     summary_other: "{{count}} stools · pain: {{pain}} · energy {{energy}}",
     selfReported: "Self-reported",
+    selfReported_caregiver: "Reported by you",
     fromWatch: "Self-reported in watch mode",
+    fromWatch_caregiver: "Reported by you in watch mode",
     readOnly: "A check-in can be edited for 7 days.",
     missingTitle: "No check-in for this day",
     missingMessage: "Days without a check-in are left out of charts and averages.",

@@ -37,7 +37,8 @@ export const flareRisk = {
     warningSign_caregiver:
       "A recent entry has a {{emphasis}}. Contact their care team if you haven’t yet.",
     warningSignEmphasis: "warning sign",
-    risingScore: "{{scoreType}} rose from {{previousScore}} to {{score}}, into the {{emphasis}}.",
+    risingScore:
+      "{{scoreType}} is {{score}}, in the {{emphasis}}, up from {{previousScore}} on {{previousDate}}.",
     currentScore: "The latest {{scoreType}} is {{score}}, in the {{emphasis}}.",
     metricChange: "{{name}} is {{emphasis}} your usual.",
     metricChange_caregiver: "{{name}} is {{emphasis}} their usual.",
@@ -59,7 +60,7 @@ export const flareRisk = {
   progress: "Progress toward enough watch data",
   symptoms: {
     title: "Symptoms, self-reported",
-    score: "{{scoreType}} {{score}}",
+    title_caregiver: "Symptoms, as you reported them",
     checkIn: "Check in",
     checkInHint: "There is none from the last 7 days",
   },

@@ -7,17 +7,14 @@ export const home = {
   scoreSummary: "{{day}}: {{scoreType}} {{score}}, {{band}} range",
   warningSummary: "{{day}}: {{scoreType}} {{score}}, with a warning sign",
   dayWithoutCheckIn: "{{day}}: no check-in",
+  warningWithoutCheckIn: "{{day}}: no check-in, with a warning sign",
   checkIn: "Check in",
   sameAsYesterday: "Same as yesterday",
   edit: "Edit today’s check-in",
-  update: {
-    today: "The stool log now has more than today’s check-in.",
-    yesterday: "The stool log has more than yesterday’s check-in.",
-    action: "Update the check-in",
-  },
+  update: { today: "Update from the stool log", yesterday: "Update yesterday from the log" },
   restroom: "Restroom",
   restroomHint: "Show card",
-  stoolLogHint: "Last at {{time}}",
+
   coach: {
     progress: "{{step}} of {{count}}",
     skip: "Skip",

@@ -1,7 +1,7 @@
 export const onboarding = {
-  headline: "Know your pattern.\nShow your doctor.",
-  introduction: "Ebbline turns a short daily check-in into the scores your care team uses.",
-  privacy: "No account. Your data stays on this phone.",
+  headline: "Know the pattern.\nShow the doctor.",
+  introduction: "Ebbline turns a short daily check-in into the scores that care teams use.",
+  privacy: "No account. The data stays on this phone.",
   restore: "Restore from a backup",
   detailsTitle: "Two details for reports",
   detailsIntroduction: "Both are optional, and you can change them later in Settings.",

@@ -9,11 +9,12 @@ export const settings = {
   reminders: "Reminders",
   remindersHint: "Doses and the daily check-in",
   wearable: "Watch data",
-  wearableLinked: "Linked through Health Connect",
   clinic: "Clinic sync",
   notLinked: "Not linked",
   plan: "Your plan",
   planHint: "Trial, free reports and Premium",
+  trialDaysLeft_one: "{{count}} day left",
+  trialDaysLeft_other: "{{count}} days left",
   privacy: "Privacy & Data",
   privacyHint: "Backup, export and deletion",
   appearance: "Appearance",
@@ -30,6 +31,8 @@ export const settings = {
     scores: {
       title: "The scores",
       text: "Crohn’s disease is scored with the Harvey-Bradshaw Index (1980), and ulcerative colitis with the Simple Clinical Colitis Activity Index (1998). Both are self-reported here, and both were designed for adults without a stoma or pouch.",
+      text_caregiver:
+        "Crohn’s disease is scored with the Harvey-Bradshaw Index (1980), and ulcerative colitis with the Simple Clinical Colitis Activity Index (1998). Both come from your answers here, and both were designed for adults without a stoma or pouch.",
     },
     content: {
       title: "Medicine list and translations",

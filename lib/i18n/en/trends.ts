@@ -8,6 +8,7 @@ export const trends = {
     pain: "Belly pain",
     stools: "Bowel movements",
     liquidStools: "Liquid stools",
+    nightStools: "Stools at night",
     urgency: "Urgency",
     blood: "Blood in stool",
   },
@@ -49,6 +50,8 @@ export const trends = {
   },
   notes: {
     score: "The score is self-reported. A gap is a day without a check-in, and is not averaged.",
+    score_caregiver:
+      "The score comes from your answers. A gap is a day without a check-in, and is not averaged.",
     skinTemperature: "The watch reports the change from its own baseline.",
     cumulative: "Today’s total appears once the day is over.",
     otherSource: "Days from another app or sensor are left out, because they measure differently.",

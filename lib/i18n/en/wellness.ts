@@ -6,6 +6,7 @@ export const wellness = {
   title: "Wellness score",
   source: "From the check-in of {{date}}",
   clinicalScore: "{{scoreType}} {{score}}, self-reported",
+  clinicalScore_caregiver: "{{scoreType}} {{score}}, from your answers",
   noRecentCheckIn: "No check-in in the last 7 days",
   noRecentCheckInHint: "The score appears with the next check-in.",
   explanation:

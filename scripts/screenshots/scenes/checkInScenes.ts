@@ -11,7 +11,7 @@ export const checkInScenes: Scene[] = [
       await app.pressButton("Save");
       await app.pressButton(/^Log a stool/);
       await capture("stool-logged");
-      await app.pressButton(/^Stool log/);
+      await app.pressButton("Stool log");
       await capture("stool-log");
       await app.pressButton(/6:10/);
       await app.pressRole("switch", /Liquid/);
@@ -92,6 +92,8 @@ export const checkInScenes: Scene[] = [
     async run(app, capture) {
       await app.changeStorage("Corrupt this month");
       await capture("home");
+      await app.openTab("Check-in");
+      await capture("check-in");
     },
   },
 ];
