@@ -49,6 +49,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     maxWidth: "100%",
+    paddingVertical: 5,
     justifyContent: "center",
   },
   chip: {

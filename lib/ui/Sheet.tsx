@@ -17,12 +17,9 @@ import { createStyles } from "./theme/ThemeContext";
 
 type Props = { title: string; closeLabel: string; onClose: () => void; children: ReactNode };
 
-// By default, TalkBack announces the sheet, its background and its handle as three sliders.
-const UNANNOUNCED = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
-
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop {...props} {...UNANNOUNCED} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
   );
 }
 
@@ -46,13 +43,16 @@ export function Sheet({ title, closeLabel, onClose, children }: Props): ReactEle
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView>
         <BottomSheet
-          {...UNANNOUNCED}
+          // By default, TalkBack announces the sheet, its background and its handle as sliders.
+          accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          backgroundComponent={Background}
+          handleComponent={Handle}
           enablePanDownToClose
           topInset={insets.top + SCREEN_INSET}
           onClose={onClose}
           backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
         >
           <BottomSheetScrollView
             contentContainerStyle={{

@@ -3,7 +3,7 @@ export type ColorScheme = "dark" | "light";
 /** A status color. Screens always pair it with a word or an icon. */
 export type Tone = "neutral" | "accent" | "positive" | "caution" | "critical" | "biologic";
 
-export type ToneColors = {
+type ToneColors = {
   /** Text and icons, on `tint` or on any surface. */
   text: string;
   /** Bars, lines and other solid shapes. */
