@@ -13,10 +13,12 @@ import { useAction } from "@/lib/features/shell/useAction";
 import { useConfirmation } from "@/lib/features/shell/useConfirmation";
 import { useSaveFeedback } from "@/lib/features/shell/useSaveFeedback";
 import { StoolDayCard } from "@/lib/features/stoolLog/StoolDayCard";
+import { WarningLine } from "@/lib/features/warningSigns/WarningLine";
 import { formatWeekdayDate } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { isInRange } from "@/lib/time/localDate";
 import { Button } from "@/lib/ui/Button";
+import { Card } from "@/lib/ui/Card";
 import { EmptyState } from "@/lib/ui/EmptyState";
 import { IconButton } from "@/lib/ui/IconButton";
 import { Text } from "@/lib/ui/Text";
@@ -72,11 +74,14 @@ export function CheckInDetailScreen({
     >
       {status !== "ready" && <RangePlaceholder status={status} />}
       {status === "ready" && !checkIn && (
-        <EmptyState
-          icon="calendar"
-          title={t("checkIn.history.missingTitle")}
-          message={t("checkIn.history.missingMessage")}
-        />
+        <Card>
+          <EmptyState
+            icon="calendar"
+            title={t("checkIn.history.missingTitle")}
+            message={t("checkIn.history.missingMessage")}
+          />
+          <WarningLine signs={day.warningSigns} />
+        </Card>
       )}
       {checkIn && <CheckInSummary checkIn={checkIn} warningSigns={day.warningSigns} />}
       {day.stoolEntries.length > 0 && <StoolDayCard day={day} />}

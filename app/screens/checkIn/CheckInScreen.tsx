@@ -51,13 +51,15 @@ export function CheckInScreen({
   const isSelected = useNavigationState((state) => state.routes[state.index]?.key === route.key);
   const [hasEdits, setHasEdits] = useState(false);
   const currentDate = usePerceivedDate();
-  const [form, setForm] = useState({ key: currentDate, observedDate: currentDate });
-  if (form.observedDate !== currentDate) {
-    setForm({ key: hasEdits ? form.key : currentDate, observedDate: currentDate });
+  const [previousDate, setPreviousDate] = useState(currentDate);
+  const [formKey, setFormKey] = useState(currentDate);
+  if (currentDate !== previousDate) {
+    setPreviousDate(currentDate);
+    if (!hasEdits) setFormKey(currentDate);
   }
 
   if (!isSelected && !hasEdits) return null;
-  return <CheckInTabForm key={form.key} navigation={navigation} onEditsChange={setHasEdits} />;
+  return <CheckInTabForm key={formKey} navigation={navigation} onEditsChange={setHasEdits} />;
 }
 
 const useStyles = createStyles((colors) => ({

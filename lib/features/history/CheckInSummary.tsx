@@ -5,7 +5,7 @@ import type { WarningSign } from "@/lib/domain/scoring/detectWarningSigns";
 import { getScoreBand } from "@/lib/domain/scoring/scoreBands";
 import { BandPill } from "@/lib/features/scores/BandPill";
 import { useDocument } from "@/lib/features/shell/storeHooks";
-import { describeWarningSigns } from "@/lib/features/warningSigns/describeWarningSigns";
+import { WarningLine } from "@/lib/features/warningSigns/WarningLine";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Card } from "@/lib/ui/Card";
 import { Row } from "@/lib/ui/Layout";
@@ -31,14 +31,7 @@ export function CheckInSummary({ checkIn, warningSigns }: Props): ReactElement {
         <Text variant="caption" color="secondary">
           {t(source === "watch" ? "checkIn.history.fromWatch" : "checkIn.history.selfReported")}
         </Text>
-        {hasWarningSigns && (
-          <Text variant="captionStrong" color="critical">
-            {t("checkIn.labeledLevel", {
-              label: t("checkIn.warning.label"),
-              level: describeWarningSigns(warningSigns, t),
-            })}
-          </Text>
-        )}
+        <WarningLine signs={warningSigns} />
       </Card>
       <ListCard>
         {rows.map(({ label, value }, index) => (

@@ -10,6 +10,7 @@ import { useTranslate } from "@/lib/i18n/useTranslate";
 import type { LocalDate } from "@/lib/time/localDate";
 import { Button } from "@/lib/ui/Button";
 import { Notice } from "@/lib/ui/Notice";
+import { Text } from "@/lib/ui/Text";
 
 import { describeWarningSigns } from "./describeWarningSigns";
 
@@ -21,6 +22,7 @@ export function WarningNotice({ date, signs, onAddNumber }: Props): ReactElement
   const day = formatRelativeDate(date, useToday(), t);
   const { careTeamPhone: phone = "" } = useProfile();
   const call = useAction(() => links.openUrl(`tel:${toDialString(phone) ?? ""}`), {
+    showsErrorInline: true,
     describeError: () => t("checkIn.warning.callFailed", { phone }),
   });
   if (signs.length === 0) return null;
@@ -34,6 +36,11 @@ export function WarningNotice({ date, signs, onAddNumber }: Props): ReactElement
     >
       {phone !== "" && (
         <Button icon="call" label={t("checkIn.warning.call", { phone })} onPress={call.run} />
+      )}
+      {call.errorMessage !== undefined && (
+        <Text variant="captionStrong" selectable>
+          {call.errorMessage}
+        </Text>
       )}
       {phone === "" && onAddNumber && (
         <Button variant="secondary" label={t("checkIn.warning.addNumber")} onPress={onAddNumber} />

@@ -98,6 +98,7 @@ export const checkIn = {
     callFailed: "This phone could not start a call. The number is {{phone}}.",
     addNumber: "Add the care team’s number",
     label: "Warning sign",
+    line: "Warning sign: {{signs}}",
     signs: {
       frequentBloodyStools: "six or more stools, with blood",
       heavyBleeding: "a lot of blood in the stool",
