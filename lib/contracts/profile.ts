@@ -32,3 +32,4 @@ export const themePreferenceSchema = z.enum(["system", "light", "dark"]);
 export type ThemePreference = z.infer<typeof themePreferenceSchema>;
 
 export const appearanceSchema = z.object({ theme: themePreferenceSchema });
+export type Appearance = z.infer<typeof appearanceSchema>;
