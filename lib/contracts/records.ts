@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { MAX_MEDICATION_NAME_LENGTH } from "./medication";
 import { idSchema, localDateSchema, localTimeSchema, relativePathSchema } from "./primitives";
 
 export const MAX_TITLE_LENGTH = 80;
@@ -25,6 +26,8 @@ export const labValueSchema = z.object({
   comparator: z.enum(["<", ">"]).optional(),
   /** The symbol of the unit that the result was typed in, when that is not the canonical unit. */
   enteredUnit: z.string().max(16).optional(),
+  /** The medicine that a `drugLevel` measures. */
+  drugName: z.string().min(1).max(MAX_MEDICATION_NAME_LENGTH).optional(),
 });
 export type LabValue = z.infer<typeof labValueSchema>;
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { StorageSeed } from "@/dev/samples/seedStorage";
-import { getPartitionKey } from "@/lib/data/storage/registry";
+import { getDocumentKey, getPartitionKey } from "@/lib/data/storage/registry";
 
 import { buildCheckIn } from "../checkInBuilders";
 import type { FakeServices } from "../createFakeServices";
@@ -63,6 +63,47 @@ test("acceptance 7: on day 5 of the trial, four reports succeed and each one ope
   const storedPaths = [...services.mediaStore.files.keys()];
   expect(storedPaths).toHaveLength(4);
   expect(services.fileSharing.openedFiles.map(({ path }) => path)).toEqual(storedPaths);
+});
+
+describe("a report that is started from a later appointment", () => {
+  async function createReport() {
+    const clinicianRole = "Dietitian";
+    const { services } = await renderApp({
+      appointments: [
+        buildAppointment({ date: "2026-10-20" }),
+        buildAppointment({ date: "2027-01-04", clinicianRole }),
+        buildAppointment({ date: "2027-01-12", clinicianRole, questions: ["Less fiber?"] }),
+        buildAppointment({ date: "2027-01-19", questions: ["A higher dose?"] }),
+      ],
+    });
+    await openTab("Records");
+    await pressRole("radio", /Appointments$/);
+    await pressButton(/Gastroenterologist.*Jan 19/);
+    await pressButton("Create a report");
+    await pressButton("Create PDF");
+    return services.pdfPrinter.jobs[0]?.html;
+  }
+
+  test("prints the questions of that appointment alone", async () => {
+    const html = await createReport();
+
+    expect(html).toContain("A higher dose?");
+    expect(html).not.toContain("Less fiber?");
+  });
+
+  test("starts at the last visit to that clinician", async () => {
+    expect(await createReport()).toContain("Oct 20, 2026 – Jan 10, 2027");
+  });
+});
+
+test("unreadable past reports give no count of free reports", async () => {
+  const services = await createSeededServices({ trial: EXPIRED_TRIAL });
+  services.keyValueStore.items.set(getDocumentKey("reports"), "{");
+  await startApp(services);
+  await openTab("Records");
+  await pressButton("Create a report");
+
+  expect(screen.queryByText(/free reports left/)).toBeNull();
 });
 
 test("a double tap on Create PDF uses one free report", async () => {

@@ -16,7 +16,7 @@ import { renderSeededReport } from "../reportBuilders";
 import { buildCrowdedSeed, CROWDED_QUESTION_COUNT } from "./buildCrowdedSeed";
 import { extractPageTexts, printPdf, readPageSize } from "./printPdf";
 
-const END_OF_PAGE_ONE = /does not diagnose or\s+treat/;
+const END_OF_PAGE_ONE = /diagnose\s+or\s+treat/;
 
 let browser: Browser;
 

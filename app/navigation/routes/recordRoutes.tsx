@@ -5,7 +5,7 @@ import { LabReportDetailScreen } from "@/app/screens/records/LabReportDetailScre
 import { LabReportEditorScreen } from "@/app/screens/records/LabReportEditorScreen";
 import { LabSearchScreen } from "@/app/screens/records/LabSearchScreen";
 import { LabTrendScreen } from "@/app/screens/records/LabTrendScreen";
-import type { LabTest } from "@/lib/contracts/records";
+import type { LabMeasure } from "@/lib/domain/labs/listLabResults";
 
 import { Stack } from "../Stack";
 
@@ -15,7 +15,8 @@ export type RecordParams = {
   LabReportDetail: { labReportId: string };
   LabReportEditor: { labReportId: string } | undefined;
   LabSearch: undefined;
-  LabTrend: { test: LabTest };
+  LabTrend: LabMeasure;
+  Paywall: undefined;
 };
 export type RecordsTabParams = undefined;
 

@@ -2,6 +2,6 @@ import { ReportBuilderScreen } from "@/app/screens/report/ReportBuilderScreen";
 
 import { Stack } from "../Stack";
 
-export type ReportParams = { ReportBuilder: undefined; Paywall: undefined };
+export type ReportParams = { ReportBuilder: { appointmentId: string } | undefined };
 
 export const reportRoutes = <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />;

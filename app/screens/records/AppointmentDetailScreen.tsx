@@ -42,7 +42,7 @@ export function AppointmentDetailScreen({
           <Button
             icon="document-text"
             label={t("records.createReport")}
-            onPress={() => navigation.navigate("ReportBuilder")}
+            onPress={() => navigation.navigate("ReportBuilder", { appointmentId })}
           />
         )
       }

@@ -40,7 +40,7 @@ export function LabReportDetailScreen({
     >
       <LabReportDetails
         labReport={labReport}
-        onOpenTrend={(test) => navigation.navigate("LabTrend", { test })}
+        onOpenTrend={({ test, drugName }) => navigation.navigate("LabTrend", { test, drugName })}
       />
       <Button variant="destructive" label={t("records.labs.delete")} onPress={deletion.run} />
     </StackScreen>

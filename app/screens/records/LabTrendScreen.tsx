@@ -3,7 +3,7 @@ import { FlatList } from "react-native";
 
 import type { StackScreenProps } from "@/app/navigation/routeTypes";
 import { StackFrame, useStackListStyle } from "@/app/navigation/StackScreen";
-import { listLabResults } from "@/lib/domain/labs/listLabResults";
+import { getSeriesKey, listLabSeries } from "@/lib/domain/labs/listLabResults";
 import { LabTrend } from "@/lib/features/labs/LabTrend";
 import { LabValueRow } from "@/lib/features/labs/LabValueRow";
 import { getLabTestName } from "@/lib/features/records/formatLabValue";
@@ -20,20 +20,20 @@ const PLOT_HEIGHT = 140;
 export function LabTrendScreen({ navigation, route }: StackScreenProps<"LabTrend">): ReactElement {
   const t = useTranslate();
   const listStyle = useStackListStyle();
-  const { test } = route.params;
-  const results = listLabResults(useDocument("labReports"), test);
-  const latest = results.at(-1);
+  const seriesKey = getSeriesKey(route.params);
+  const series = listLabSeries(useDocument("labReports")).find(({ key }) => key === seriesKey);
+  const results = series?.results ?? [];
 
   return (
-    <StackFrame title={getLabTestName(test, t)}>
+    <StackFrame title={getLabTestName(route.params, t)}>
       <FlatList
         data={[...results].reverse()}
         keyExtractor={({ labReportId }) => labReportId}
         contentContainerStyle={[listStyle, { gap: 0 }]}
         ListHeaderComponent={
-          latest ? (
+          series ? (
             <Card style={{ marginBottom: GAP }}>
-              <LabTrend series={{ test, results, latest }} plotHeight={PLOT_HEIGHT} />
+              <LabTrend series={series} plotHeight={PLOT_HEIGHT} />
             </Card>
           ) : (
             <RecordNotFound name="labReports" />

@@ -15,9 +15,10 @@ import { CreatedReportScreen } from "./CreatedReportScreen";
 
 export function ReportBuilderScreen({
   navigation,
+  route,
 }: StackScreenProps<"ReportBuilder">): ReactElement {
   const t = useTranslate();
-  const options = useReportOptions();
+  const options = useReportOptions(route.params?.appointmentId);
   const [createdReport, setCreatedReport] = useState<StoredReport | null>(null);
   const generation = useReportGeneration((result) => {
     if (result.status === "created") setCreatedReport(result.report);

@@ -28,9 +28,27 @@ export function findNextAppointment(
   return buildAppointmentTimeline(appointments, today).upcoming[0] ?? null;
 }
 
+/**
+ * The latest past appointment with the clinician of `nextVisit`, or else the latest of all. An
+ * infusion last week must not shorten the report for a doctor who was last seen months ago.
+ */
 export function findLastVisit(
   appointments: readonly Appointment[],
   today: LocalDate,
+  nextVisit: Appointment | null,
 ): Appointment | null {
-  return buildAppointmentTimeline(appointments, today).past[0] ?? null;
+  const { past } = buildAppointmentTimeline(appointments, today);
+  const role = nextVisit?.clinicianRole.toLowerCase();
+  return past.find(({ clinicianRole }) => clinicianRole.toLowerCase() === role) ?? past[0] ?? null;
+}
+
+/** The appointment that a report is for: the one with `appointmentId`, or else the next one. */
+export function findReportAppointment(
+  appointments: readonly Appointment[],
+  today: LocalDate,
+  appointmentId: string | undefined,
+): Appointment | null {
+  return (
+    appointments.find(({ id }) => id === appointmentId) ?? findNextAppointment(appointments, today)
+  );
 }

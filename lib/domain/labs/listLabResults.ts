@@ -1,31 +1,33 @@
-import {
-  labTestSchema,
-  type LabReport,
-  type LabTest,
-  type LabValue,
-} from "@/lib/contracts/records";
+import { labTestSchema, type LabReport, type LabValue } from "@/lib/contracts/records";
 import { compareChronologically, type LocalDate } from "@/lib/time/localDate";
 
+import { groupBy } from "../statistics/groupBy";
+
+/** What a result measures. Two results are comparable only when both fields match. */
+export type LabMeasure = Pick<LabValue, "test" | "drugName">;
 export type LabResult = LabValue & { date: LocalDate; labReportId: string };
 /** `results` is oldest first, and `latest` is its last element. */
-export type LabSeries = { test: LabTest; results: LabResult[]; latest: LabResult };
+export type LabSeries = { key: string; results: LabResult[]; latest: LabResult };
 
-/** The results of one test, oldest first. */
-export function listLabResults(labReports: readonly LabReport[], test: LabTest): LabResult[] {
+export function getSeriesKey({ test, drugName = "" }: LabMeasure): string {
+  return `${test}:${drugName.toLowerCase()}`;
+}
+
+/** Oldest first. */
+export function listLabResults(labReports: readonly LabReport[]): LabResult[] {
   return labReports
-    .flatMap(({ id, date, values }) =>
-      values
-        .filter((value) => value.test === test)
-        .map((value) => ({ ...value, date, labReportId: id })),
-    )
+    .flatMap(({ id, date, values }) => values.map((value) => ({ ...value, date, labReportId: id })))
     .sort((first, second) => compareChronologically(first.date, second.date));
 }
 
-/** One series for each test that has a result, in the order of `labTestSchema`. */
+/** One series for each measure that has a result, in the order of `labTestSchema`. */
 export function listLabSeries(labReports: readonly LabReport[]): LabSeries[] {
-  return labTestSchema.options.flatMap((test) => {
-    const results = listLabResults(labReports, test);
-    const latest = results.at(-1);
-    return latest ? [{ test, results, latest }] : [];
-  });
+  const getTestIndex = ({ latest }: LabSeries): number =>
+    labTestSchema.options.indexOf(latest.test);
+  return [...groupBy(listLabResults(labReports), getSeriesKey)]
+    .flatMap(([key, results]) => {
+      const latest = results.at(-1);
+      return latest ? [{ key, results, latest }] : [];
+    })
+    .sort((first, second) => getTestIndex(first) - getTestIndex(second));
 }

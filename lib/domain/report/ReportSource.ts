@@ -20,7 +20,12 @@ export const REPORT_SECTIONS = [
 ] as const;
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
 
-export type ReportRequest = { range: DateRange; sections: readonly ReportSection[] };
+export type ReportRequest = {
+  range: DateRange;
+  sections: readonly ReportSection[];
+  /** The appointment whose questions are printed. It defaults to the next one. */
+  appointmentId?: string | undefined;
+};
 
 /** Everything that a report is made from. The collections span `getSourceRanges`, oldest first. */
 export type ReportSource = ReportRequest & {

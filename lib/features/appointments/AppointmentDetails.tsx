@@ -36,7 +36,7 @@ export function AppointmentDetails({ appointment, onEdit }: Props): ReactElement
     <>
       <Card isHero>
         <Column gap={4}>
-          <Text variant="value" role="heading">
+          <Text variant="heading" role="heading">
             {isUpcoming ? `${clinicianRole} ${describeCountdown(date, today, t)}` : clinicianRole}
           </Text>
           <Text color="secondary">

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { Icon, type IconName } from "@/lib/ui/Icon";
 import { Text } from "@/lib/ui/Text";
@@ -9,18 +8,15 @@ import { Touchable } from "@/lib/ui/Touchable";
 
 type Props = { icon: IconName; label: string; isDisabled: boolean; onPress: () => void };
 
-const MIN_WIDTH = 80;
-
 /** One of the side-by-side ways to add an attachment. */
 export function SourceButton({ icon, label, isDisabled, onPress }: Props): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, { flexBasis: MIN_WIDTH * fontScale }]}
+      style={styles.button}
     >
       <Icon name={icon} size={22} color={isDisabled ? "secondary" : "accent"} />
       <Text variant="captionStrong" color={isDisabled ? "secondary" : "primary"} isCentered>
@@ -33,6 +29,7 @@ export function SourceButton({ icon, label, isDisabled, onPress }: Props): React
 const useStyles = createStyles((colors) => ({
   button: {
     flexGrow: 1,
+    minWidth: 80,
     gap: 4,
     padding: 12,
     alignItems: "center",

@@ -26,7 +26,8 @@ export function useIsQuotaReadable(): boolean {
   ].includes(true);
 }
 
-/** One line, such as `2 free reports left`. */
-export function useReportQuotaDescription(): string {
-  return describeReportQuota(useReportQuota(), useTimeZone(), useTranslate());
+/** One line, such as `2 free reports left`. Null while the quota is unreadable. */
+export function useReportQuotaDescription(): string | null {
+  const description = describeReportQuota(useReportQuota(), useTimeZone(), useTranslate());
+  return useIsQuotaReadable() ? description : null;
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
-import type { LabReport, LabTest } from "@/lib/contracts/records";
+import type { LabReport } from "@/lib/contracts/records";
 import { toStoredAttachment } from "@/lib/domain/attachments/attachmentRules";
+import type { LabMeasure } from "@/lib/domain/labs/listLabResults";
 import { formatFullDate, formatWeekday } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Card } from "@/lib/ui/Card";
@@ -15,7 +16,7 @@ import { CardHeading } from "../records/CardHeading";
 import { getLabTestName } from "../records/formatLabValue";
 import { LabValueRow } from "./LabValueRow";
 
-type Props = { labReport: LabReport; onOpenTrend: (test: LabTest) => void };
+type Props = { labReport: LabReport; onOpenTrend: (measure: LabMeasure) => void };
 
 export function LabReportDetails({ labReport, onOpenTrend }: Props): ReactElement {
   const t = useTranslate();
@@ -43,9 +44,9 @@ export function LabReportDetails({ labReport, onOpenTrend }: Props): ReactElemen
           {values.map((labValue) => (
             <LabValueRow
               key={labValue.test}
-              title={getLabTestName(labValue.test, t)}
+              title={getLabTestName(labValue, t)}
               labValue={labValue}
-              onPress={() => onOpenTrend(labValue.test)}
+              onPress={() => onOpenTrend(labValue)}
             />
           ))}
         </ListCard>

@@ -31,7 +31,7 @@ export function LabTrend(props: { series: LabSeries; plotHeight: number }): Reac
         </Row>
       </Column>
       {model.chart && (
-        <LineChart key={props.series.test} {...model.chart} plotHeight={props.plotHeight} />
+        <LineChart key={props.series.key} {...model.chart} plotHeight={props.plotHeight} />
       )}
       {(!model.chart || model.hasBounds) && (
         <Text variant="caption" color="secondary">

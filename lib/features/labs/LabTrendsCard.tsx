@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import type { LabTest } from "@/lib/contracts/records";
 import { listLabSeries } from "@/lib/domain/labs/listLabResults";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Card } from "@/lib/ui/Card";
@@ -19,8 +18,8 @@ export function LabTrendsCard(): ReactElement | null {
   const t = useTranslate();
   const labReports = useDocument("labReports");
   const allSeries = useMemo(() => listLabSeries(labReports), [labReports]);
-  const [selectedTest, setSelectedTest] = useState<LabTest>();
-  const series = allSeries.find(({ test }) => test === selectedTest) ?? allSeries[0];
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const series = allSeries.find(({ key }) => key === selectedKey) ?? allSeries[0];
   if (!series) return null;
 
   return (
@@ -33,13 +32,13 @@ export function LabTrendsCard(): ReactElement | null {
           style={styles.chipScroller}
           contentContainerStyle={styles.chips}
         >
-          {allSeries.map(({ test }) => (
+          {allSeries.map(({ key, latest }) => (
             <Chip
-              key={test}
+              key={key}
               role="radio"
-              label={getLabTestName(test, t)}
-              isSelected={test === series.test}
-              onPress={() => setSelectedTest(test)}
+              label={getLabTestName(latest, t)}
+              isSelected={key === series.key}
+              onPress={() => setSelectedKey(key)}
             />
           ))}
         </ScrollView>

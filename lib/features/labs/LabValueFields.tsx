@@ -2,11 +2,14 @@ import type { ReactElement } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import type { Medication } from "@/lib/contracts/medication";
 import { labTestSchema, type LabTest } from "@/lib/contracts/records";
+import { getMedicationStatus } from "@/lib/domain/doses/getMedicationStatus";
 import { getCanonicalUnit, LAB_UNITS, toEnteredValue } from "@/lib/domain/labs/labUnits";
 import { listLabResults } from "@/lib/domain/labs/listLabResults";
 import { splitComparator, type Comparator } from "@/lib/domain/labs/parseLabValue";
 import { useTranslate } from "@/lib/i18n/useTranslate";
+import type { LocalDate } from "@/lib/time/localDate";
 import { Card } from "@/lib/ui/Card";
 import { Chip } from "@/lib/ui/Chip";
 import { ChipGroup } from "@/lib/ui/ChipGroup";
@@ -17,7 +20,7 @@ import { CardHeading } from "../records/CardHeading";
 import { getLabTestName } from "../records/formatLabValue";
 import { RemovableField } from "../records/RemovableField";
 import { FormTextField } from "../shell/FormTextField";
-import { useDocument } from "../shell/storeHooks";
+import { useDocument, useToday } from "../shell/storeHooks";
 import type { LabReportForm } from "./useLabReportForm";
 
 /** The decimal keypad has neither sign, so this control edits the start of the text. */
@@ -35,7 +38,7 @@ function LabValueField({ form, test, index, onRemove }: FieldProps): ReactElemen
   const text = useWatch({ control, name: `values.${index}.text` });
   const unit = useWatch({ control, name: `values.${index}.unit` });
   const { comparator, remainder } = splitComparator(text);
-  const name = getLabTestName(test, t);
+  const name = getLabTestName({ test }, t);
 
   function changeInput(property: "text" | "unit", value: string): void {
     setValue(`values.${index}.${property}`, value, { shouldDirty: true });
@@ -70,13 +73,31 @@ function LabValueField({ form, test, index, onRemove }: FieldProps): ReactElemen
           />
         </View>
       </Row>
+      {test === "drugLevel" && (
+        <FormTextField
+          control={control}
+          name={`values.${index}.drugName`}
+          label={t("records.labs.drugName")}
+        />
+      )}
     </View>
   );
 }
 
+/** Empty unless exactly one biologic is current, because a drug level is then most likely for it. */
+function findSoleBiologicName(medications: readonly Medication[], today: LocalDate): string {
+  const [first, ...others] = medications.filter(
+    (medication) =>
+      medication.class === "biologic" && getMedicationStatus(medication, today) === "current",
+  );
+  return first && others.length === 0 ? first.name : "";
+}
+
 export function LabValueFields({ form }: { form: LabReportForm }): ReactElement {
   const t = useTranslate();
+  const today = useToday();
   const labReports = useDocument("labReports");
+  const medications = useDocument("medications");
   const { fields, append, remove } = useFieldArray({ control: form.control, name: "values" });
   const remainingTests = labTestSchema.options.filter(
     (test) => !fields.some((field) => field.test === test),
@@ -84,9 +105,10 @@ export function LabValueFields({ form }: { form: LabReportForm }): ReactElement 
 
   /** A person's results mostly come from one lab, so the unit of the last one is preselected. */
   function addValue(test: LabTest): void {
-    const latest = listLabResults(labReports, test).at(-1);
+    const latest = listLabResults(labReports).findLast((result) => result.test === test);
     const unit = latest ? toEnteredValue(latest).symbol : getCanonicalUnit(test);
-    append({ test, text: "", unit }, { focusName: `values.${fields.length}.text` });
+    const drugName = test === "drugLevel" ? findSoleBiologicName(medications, today) : "";
+    append({ test, text: "", unit, drugName }, { focusName: `values.${fields.length}.text` });
   }
 
   return (
@@ -106,8 +128,8 @@ export function LabValueFields({ form }: { form: LabReportForm }): ReactElement 
           <Chip
             key={test}
             icon="add"
-            label={getLabTestName(test, t)}
-            accessibilityLabel={t("records.labs.addResult", { name: getLabTestName(test, t) })}
+            label={getLabTestName({ test }, t)}
+            accessibilityLabel={t("records.labs.addResult", { name: getLabTestName({ test }, t) })}
             onPress={() => addValue(test)}
           />
         ))}

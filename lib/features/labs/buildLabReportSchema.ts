@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { MAX_MEDICATION_NAME_LENGTH } from "@/lib/contracts/medication";
 import {
   labTestSchema,
   MAX_NOTES_LENGTH,
@@ -21,7 +22,12 @@ import type { Translate } from "@/lib/i18n/translate";
 
 import { buildTextSchema } from "../records/buildTextSchema";
 
-export type LabValueInput = { test: LabTest; text: string; unit: string };
+export type LabValueInput = {
+  test: LabTest;
+  text: string;
+  unit: string;
+  drugName: string;
+};
 export type LabReportDetails = Omit<LabReport, "id" | "filePaths">;
 export type LabReportValues = Omit<LabReportDetails, "tags" | "values"> & {
   tags: string;
@@ -31,7 +37,7 @@ export type LabReportValues = Omit<LabReportDetails, "tags" | "values"> & {
 export function toLabValueInput(labValue: LabValue): LabValueInput {
   const { value, symbol } = toEnteredValue(labValue);
   const text = `${labValue.comparator ?? ""}${toDecimalText(value)}`;
-  return { test: labValue.test, text, unit: symbol };
+  return { test: labValue.test, text, unit: symbol, drugName: labValue.drugName ?? "" };
 }
 
 function describeProblem(
@@ -49,11 +55,16 @@ function describeProblem(
 /** A row with no number becomes null. */
 function buildValueSchema(t: Translate): z.ZodType<LabValue | null, LabValueInput> {
   return z
-    .object({ test: labTestSchema, text: z.string(), unit: z.string() })
-    .transform(({ test, text, unit }, context) => {
+    .object({
+      test: labTestSchema,
+      text: z.string(),
+      unit: z.string(),
+      drugName: buildTextSchema(MAX_MEDICATION_NAME_LENGTH, t),
+    })
+    .transform(({ test, text, unit, drugName }, context) => {
       if (splitComparator(text).remainder === "") return null;
       const parsed = parseLabValue(test, text, unit);
-      if (parsed.status === "valid") return parsed.labValue;
+      if (parsed.status === "valid") return { ...parsed.labValue, ...(drugName && { drugName }) };
       context.addIssue({
         code: "custom",
         path: ["text"],

@@ -55,7 +55,8 @@ function buildXLabels(first: LabResult, latest: LabResult): AxisLabel[] {
   });
 }
 
-function buildChart({ test, results, latest }: LabSeries, t: Translate): LabTrendModel["chart"] {
+function buildChart({ results, latest }: LabSeries, t: Translate): LabTrendModel["chart"] {
+  const { test } = latest;
   const [first] = results;
   if (!first || results.length < 2) return null;
   const describeResult = (result: LabResult): string =>
@@ -65,7 +66,7 @@ function buildChart({ test, results, latest }: LabSeries, t: Translate): LabTren
     axisOptions: INFLAMMATION_MARKERS.includes(test) ? { includedValues: [0] } : {},
     labels: {
       summary: t("records.labs.chartSummary", {
-        name: getLabTestName(test, t),
+        name: getLabTestName(latest, t),
         total: results.length,
         first: describeResult(first),
         latest: describeResult(latest),
@@ -86,11 +87,12 @@ export function buildLabTrendModel(
   today: LocalDate,
   t: Translate,
 ): LabTrendModel {
-  const { test, results, latest } = series;
+  const { results, latest } = series;
+  const { test } = latest;
   const previous = results.at(-2);
   const change = previous && compareLabValues(previous, latest);
   return {
-    caption: `${getLabTestName(test, t)} · ${formatDate(latest.date, today)}`,
+    caption: `${getLabTestName(latest, t)} · ${formatDate(latest.date, today)}`,
     valueText: formatLabNumber(latest),
     unit: getCanonicalUnit(test),
     change:

@@ -15,7 +15,7 @@ export function countAttachments({ filePaths }: LabReport, kind: AttachmentKind)
 export function describeLabReport(labReport: LabReport, today: LocalDate, t: Translate): string {
   const pdfCount = countAttachments(labReport, "pdf");
   const photoCount = countAttachments(labReport, "image");
-  const testNames = labReport.values.map(({ test }) => getLabTestName(test, t));
+  const testNames = labReport.values.map((labValue) => getLabTestName(labValue, t));
   return [
     formatDate(labReport.date, today),
     pdfCount > 0 && t("records.attachments.pdfCount", { count: pdfCount }),
@@ -29,7 +29,7 @@ export function describeLabReport(labReport: LabReport, today: LocalDate, t: Tra
 /** Everything by which a person might look for `labReport`. */
 export function buildSearchText(labReport: LabReport, t: Translate): string {
   const { title, notes, tags, values, date } = labReport;
-  const testNames = values.map(({ test }) => getLabTestName(test, t));
+  const testNames = values.map((labValue) => getLabTestName(labValue, t));
   const dates = [formatFullDate(date), formatMonth(getMonthKey(date))];
   return [title, notes, ...tags, ...testNames, ...dates].join(" ");
 }

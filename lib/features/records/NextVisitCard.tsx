@@ -9,7 +9,7 @@ import { ListRow } from "@/lib/ui/ListRow";
 import { Text } from "@/lib/ui/Text";
 
 import { describeAppointment, describeCountdown } from "../appointments/describeAppointment";
-import { useIsQuotaReadable, useReportQuotaDescription } from "../billing/useReportQuota";
+import { useReportQuotaDescription } from "../billing/useReportQuota";
 import { useDocument, useIsDocumentUnreadable, useToday } from "../shell/storeHooks";
 import { useTimeFormatter } from "../shell/useTimeFormatter";
 
@@ -29,12 +29,11 @@ export function NextVisitCard({
   const formatTime = useTimeFormatter();
   const appointments = useDocument("appointments");
   const areAppointmentsReadable = !useIsDocumentUnreadable("appointments");
-  const isQuotaReadable = useIsQuotaReadable();
   const quotaDescription = useReportQuotaDescription();
   const next = findNextAppointment(appointments, today);
   const captionParts = [
-    findLastVisit(appointments, today) && t("records.sinceLastVisit"),
-    isQuotaReadable && quotaDescription,
+    findLastVisit(appointments, today, next) && t("records.sinceLastVisit"),
+    quotaDescription,
   ];
 
   return (

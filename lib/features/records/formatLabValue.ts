@@ -1,11 +1,12 @@
-import type { LabTest, LabValue } from "@/lib/contracts/records";
+import type { LabValue } from "@/lib/contracts/records";
 import { getCanonicalUnit } from "@/lib/domain/labs/labUnits";
+import type { LabMeasure } from "@/lib/domain/labs/listLabResults";
 import { formatNumber } from "@/lib/i18n/format";
 import type { Translate } from "@/lib/i18n/translate";
 
-/** `Fecal calprotectin` */
-export function getLabTestName(test: LabTest, t: Translate): string {
-  return t(`records.tests.${test}`);
+/** `Fecal calprotectin` or `Infliximab level` */
+export function getLabTestName({ test, drugName }: LabMeasure, t: Translate): string {
+  return drugName ? t("records.labs.namedDrugLevel", { drugName }) : t(`records.tests.${test}`);
 }
 
 /** `<5` or `1,260` */

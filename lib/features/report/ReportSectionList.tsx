@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
-import { hasSection } from "@/lib/domain/report/ReportSource";
+import { hasSection, type ReportSection } from "@/lib/domain/report/ReportSource";
+import { useToday } from "@/lib/features/shell/storeHooks";
+import { formatDate } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { ListCard } from "@/lib/ui/ListCard";
 import { SectionHeader } from "@/lib/ui/SectionHeader";
@@ -10,6 +12,14 @@ import type { ReportOptions } from "./useReportOptions";
 
 export function ReportSectionList({ options }: { options: ReportOptions }): ReactElement {
   const t = useTranslate();
+  const today = useToday();
+  const { appointment } = options;
+
+  function getHint(section: ReportSection): string {
+    if (section !== "questions" || !appointment) return t(`report.sections.${section}.hint`);
+    return `${appointment.clinicianRole} · ${formatDate(appointment.date, today)}`;
+  }
+
   return (
     <>
       <SectionHeader title={t("report.builder.sectionsTitle")} />
@@ -18,7 +28,7 @@ export function ReportSectionList({ options }: { options: ReportOptions }): Reac
           <SwitchRow
             key={section}
             title={t(`report.sections.${section}.title`)}
-            subtitle={t(`report.sections.${section}.hint`)}
+            subtitle={getHint(section)}
             value={hasSection(options.request, section)}
             onChange={(isIncluded) => options.setSectionIncluded(section, isIncluded)}
           />

@@ -1,9 +1,13 @@
 import { hasSection } from "@/lib/domain/report/ReportSource";
 import { summarizeSteroidUse } from "@/lib/domain/report/summarizeSteroidUse";
 import { COMPARED_DAY_COUNT, getComparedRanges } from "@/lib/domain/report/summarizeSymptoms";
-import { buildDailySeries } from "@/lib/domain/trends/dailySeries";
+import {
+  buildDailySeries,
+  buildScoreSeries,
+  type DailySeries,
+} from "@/lib/domain/trends/dailySeries";
 import { MISSING_VALUE } from "@/lib/i18n/format";
-import { countDays } from "@/lib/time/localDate";
+import { countDays, type DateRange } from "@/lib/time/localDate";
 
 import type { ReportSummary } from "./buildReportModel";
 import { describeRecordedDays, formatMean } from "./describeFigures";
@@ -21,9 +25,12 @@ type ComparedField = "score" | "stools" | "liquidStools" | "energy";
 function compareWeeks(model: ReportSummary, field: ComparedField, label: string): KeyFigure {
   const { source, scoreType, t } = model;
   const ranges = getComparedRanges(source.range);
-  const checkIns = source.checkIns.filter((checkIn) => checkIn.scoreType === scoreType);
-  const recent = buildDailySeries(ranges.recent, checkIns, (checkIn) => checkIn[field]);
-  const previous = buildDailySeries(ranges.previous, checkIns, (checkIn) => checkIn[field]);
+  const buildSeries = (range: DateRange): DailySeries =>
+    field === "score"
+      ? buildScoreSeries(range, source.checkIns, scoreType)
+      : buildDailySeries(range, source.checkIns, (checkIn) => checkIn[field]);
+  const recent = buildSeries(ranges.recent);
+  const previous = buildSeries(ranges.previous);
   const hasGaps = recent.mean !== null && recent.recordedDayCount < recent.dayCount;
   return {
     label,

@@ -1,9 +1,13 @@
 import { useState } from "react";
 
+import type { Appointment } from "@/lib/contracts/records";
 import { SECTION_DOCUMENTS } from "@/lib/data/reports/loadReportSource";
 import { getDocumentKey } from "@/lib/data/storage/registry";
 import type { StorageState } from "@/lib/data/storage/storageSlice";
-import { findLastVisit, findNextAppointment } from "@/lib/domain/appointments/appointmentTimeline";
+import {
+  findLastVisit,
+  findReportAppointment,
+} from "@/lib/domain/appointments/appointmentTimeline";
 import { listCycleMedications } from "@/lib/domain/doseCycles/listRecentDoseCycles";
 import {
   findRangeProblem,
@@ -24,6 +28,7 @@ export type RangePreset = (typeof PRESETS)[number];
 
 export type ReportOptions = {
   request: ReportRequest;
+  appointment: Appointment | null;
   rangeProblem: RangeProblem | null;
   presets: RangePreset[];
   preset: RangePreset;
@@ -36,11 +41,12 @@ export type ReportOptions = {
 /** Leaves out a section whose feature is not in use. One that is unreadable stays, and fails. */
 function listAvailableSections(
   { documents, unreadableKeys }: StorageState,
+  appointment: Appointment | null,
   today: LocalDate,
 ): ReportSection[] {
-  const { appointments, customSymptoms, medications, labReports, wearableLink } = documents;
+  const { customSymptoms, medications, labReports, wearableLink } = documents;
   const isInUse: Partial<Record<ReportSection, boolean>> = {
-    questions: Boolean(findNextAppointment(appointments, today)?.questions.length),
+    questions: Boolean(appointment?.questions.length),
     customSymptoms: customSymptoms.length > 0,
     medications: medications.length > 0,
     adherence: medications.length > 0,
@@ -55,10 +61,12 @@ function listAvailableSections(
 }
 
 /** The period starts at the last visit, if there was one, and every section starts included. */
-export function useReportOptions(): ReportOptions {
+export function useReportOptions(appointmentId: string | undefined): ReportOptions {
   const today = useToday();
   const storage = useAppSelector((state) => state.storage);
-  const lastVisit = findLastVisit(storage.documents.appointments, today);
+  const { appointments } = storage.documents;
+  const appointment = findReportAppointment(appointments, today, appointmentId);
+  const lastVisit = findLastVisit(appointments, today, appointment);
   const [preset, setPreset] = useState<RangePreset>(lastVisit ? "lastVisit" : "quarter");
   const [customRange, setCustomRange] = useState(getTrailingRange(today, 1));
   const [excludedSections, setExcludedSections] = useState<ReportSection[]>([]);
@@ -70,10 +78,11 @@ export function useReportOptions(): ReportOptions {
   }
 
   const range = getRange();
-  const availableSections = listAvailableSections(storage, today);
+  const availableSections = listAvailableSections(storage, appointment, today);
   const sections = availableSections.filter((section) => !excludedSections.includes(section));
   return {
-    request: { range, sections },
+    request: { range, sections, appointmentId },
+    appointment,
     rangeProblem: findRangeProblem(range, today),
     presets: PRESETS.filter((candidate) => candidate !== "lastVisit" || lastVisit),
     preset,

@@ -44,8 +44,7 @@ export const billing = {
     pending: "Your payment is still being processed. Premium starts as soon as it goes through.",
     notFound: "This Google account has no active Ebbline purchase.",
     unavailable: "This version of Ebbline can’t make or restore purchases.",
-    unreachable:
-      "The store can’t be reached, so your plan has not changed. Check your connection, then try again.",
+    unreachable: "The store can’t be reached. Your plan has not changed.",
     notCached:
       "The store confirmed your purchase, but this phone could not save it. Free up some space, then choose Restore a purchase.",
   },

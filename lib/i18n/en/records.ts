@@ -67,6 +67,8 @@ export const records = {
     addResult: "Add {{name}}",
     comparator: "{{name}} sign",
     unit: "{{name}} unit",
+    drugName: "Medicine measured",
+    namedDrugLevel: "{{drugName}} level",
     enteredAs: "Entered as {{value}}",
     errors: {
       invalid: "Enter a number, such as 12.4 or <5.",

@@ -47,11 +47,11 @@ export const reportPdf = {
   },
   score: {
     empty: "No check-ins in this period.",
-    summary:
-      "Latest {{latest}} ({{band}}) on {{date}} · {{mean}} · range {{min}}–{{max}} · gaps are days without a check-in",
-    otherType_one: "1 check-in was scored with the other index. It is not charted or averaged.",
-    otherType_other:
-      "{{count}} check-ins were scored with the other index. They are not charted or averaged.",
+    summary: "Latest {{latest}} ({{band}}) on {{date}} · {{mean}} · range {{min}}–{{max}}",
+    bandWithWarning: "{{band}}, with a warning sign",
+    gaps: "gaps are days without a check-in",
+    otherType:
+      "Also scored with {{scoreType}}, which is not charted: {{mean}}, latest {{latest}} on {{date}}.",
     weeklyMean: "7-day mean",
     biologicDose: "biologic dose",
     steroid: "steroid",

@@ -86,6 +86,9 @@ export const recordScenes: Scene[] = [
       await app.pressRole("radio", "CRP unit: mg/dL");
       await app.pressButton("Add Hemoglobin");
       await app.enterText("Hemoglobin", "124");
+      await app.pressButton("Add Drug level");
+      await app.enterText("Drug level", "4.2");
+      await app.enterText("Medicine measured", "Infliximab");
       await app.enterText("Tags", "blood, before infusion");
       await app.enterText("Notes", "Drawn the morning before the infusion.");
       await app.pressButton("Save");

@@ -21,7 +21,20 @@ test("of two on one day, the earlier time is next", () => {
 test("on the day of a visit, the last visit is still the one before it", () => {
   const appointments = buildOnDates("2026-07-01", TODAY, "2026-10-20");
 
-  expect(findLastVisit(appointments, TODAY)?.date).toBe("2026-10-20");
+  expect(findLastVisit(appointments, TODAY, null)?.date).toBe("2026-10-20");
+});
+
+test.each([
+  ["gastroenterologist", "2026-10-20"],
+  ["Surgeon", "2027-01-04"],
+])("before an appointment with a %s, the last visit is on %s", (clinicianRole, expectedDate) => {
+  const appointments = [
+    buildAppointment({ date: "2026-10-20", clinicianRole: "Gastroenterologist" }),
+    buildAppointment({ date: "2027-01-04", clinicianRole: "Infusion clinic" }),
+  ];
+  const nextVisit = buildAppointment({ clinicianRole });
+
+  expect(findLastVisit(appointments, TODAY, nextVisit)?.date).toBe(expectedDate);
 });
 
 test("past visits alone give no next appointment", () => {

@@ -6,8 +6,14 @@ import { buildLabReportSchema, toLabValueInput, type LabValueInput } from "../bu
 
 const schema = buildLabReportSchema(createTranslate("patient"));
 
-const parseValues = (...values: LabValueInput[]) =>
-  schema.safeParse({ title: "Blood work", date: "2027-01-10", tags: "", notes: "", values });
+const parseValues = (...inputs: Omit<LabValueInput, "drugName">[]) =>
+  schema.safeParse({
+    title: "Blood work",
+    date: "2027-01-10",
+    tags: "",
+    notes: "",
+    values: inputs.map((input) => ({ drugName: "", ...input })),
+  });
 
 test("a result row with no number is left out", () => {
   expect(parseValues({ test: "crp", text: "<", unit: "mg/L" }).data?.values).toEqual([]);

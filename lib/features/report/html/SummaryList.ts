@@ -18,6 +18,8 @@ export type SummaryList = {
   emptyText?: string;
   columns: Column[];
   rows: SummaryCell[][];
+  /** The rows that get space on page one before the others do. They keep their print order. */
+  priorityRows?: SummaryCell[][];
 };
 
 /** The lists of page one. A list is absent when its section is not selected. */
@@ -29,8 +31,8 @@ export type SummaryLists<List = SummaryList> = {
   questions: List | undefined;
 };
 
-/** The first `visibleCount` rows are on page one, and the rest start on page 2. */
-export type FittedList = SummaryList & { visibleCount: number };
+/** `visibleRows` are on page one, and the other rows start on page 2. */
+export type FittedList = SummaryList & { visibleRows: SummaryCell[][] };
 
 const ROW_SPACING = 2 * CELL_PADDING.vertical + 1;
 /** Every list gets up to each of these row counts before any list gets more. */
@@ -46,13 +48,11 @@ function estimateRowHeight(row: SummaryCell[], columns: Column[], width: number)
 
 function estimateListHeight(list: FittedList | undefined, width = CONTENT_WIDTH): number {
   if (!list) return 0;
-  const { columns, rows, visibleCount } = list;
-  const hasHeader = visibleCount > 0 && columns.some(({ label }) => label !== undefined);
-  const hasClosingLine = rows.length === 0 || visibleCount < rows.length;
+  const { columns, rows, visibleRows } = list;
+  const hasHeader = visibleRows.length > 0 && columns.some(({ label }) => label !== undefined);
+  const hasClosingLine = rows.length === 0 || visibleRows.length < rows.length;
   const singleLineCount = Number(hasHeader) + Number(hasClosingLine);
-  const rowHeights = rows
-    .slice(0, visibleCount)
-    .map((row) => estimateRowHeight(row, columns, width));
+  const rowHeights = visibleRows.map((row) => estimateRowHeight(row, columns, width));
   return HEADING_HEIGHT + singleLineCount * (LINE_HEIGHT + ROW_SPACING) + calculateSum(rowHeights);
 }
 
@@ -72,9 +72,15 @@ function listByPriority(lists: SummaryLists<FittedList>): FittedList[] {
   return [treatment, questions, labs, warnings].filter((list) => list !== undefined);
 }
 
-/** Decides how many rows of each list fit into `maxHeight`. */
+/** The `rowCount` rows with the highest priority, in print order. */
+function selectRows({ rows, priorityRows = [] }: SummaryList, rowCount: number): SummaryCell[][] {
+  const selectedRows = new Set([...new Set([...priorityRows, ...rows])].slice(0, rowCount));
+  return rows.filter((row) => selectedRows.has(row));
+}
+
+/** Decides which rows of each list fit into `maxHeight`. */
 export function fitLists(lists: SummaryLists, maxHeight: number): SummaryLists<FittedList> {
-  const hideRows = (list: SummaryList): FittedList => ({ ...list, visibleCount: 0 });
+  const hideRows = (list: SummaryList): FittedList => ({ ...list, visibleRows: [] });
   const fittedLists = {
     treatment: lists.treatment && hideRows(lists.treatment),
     labs: lists.labs && hideRows(lists.labs),
@@ -83,10 +89,11 @@ export function fitLists(lists: SummaryLists, maxHeight: number): SummaryLists<F
   };
   for (const maxRowCount of ROW_COUNT_STEPS) {
     for (const list of listByPriority(fittedLists)) {
-      while (list.visibleCount < Math.min(maxRowCount, list.rows.length)) {
-        list.visibleCount += 1;
+      while (list.visibleRows.length < Math.min(maxRowCount, list.rows.length)) {
+        const fittingRows = list.visibleRows;
+        list.visibleRows = selectRows(list, fittingRows.length + 1);
         if (estimateTotalHeight(fittedLists) <= maxHeight) continue;
-        list.visibleCount -= 1;
+        list.visibleRows = fittingRows;
         break;
       }
     }
@@ -98,8 +105,8 @@ export function fitLists(lists: SummaryLists, maxHeight: number): SummaryLists<F
 export function listRemainders(lists: SummaryLists<FittedList>): FittedList[] {
   return listByPriority(lists)
     .map((list) => {
-      const rows = list.rows.slice(list.visibleCount);
-      return { ...list, rows, visibleCount: rows.length };
+      const rows = list.rows.filter((row) => !list.visibleRows.includes(row));
+      return { ...list, rows, visibleRows: rows };
     })
     .filter(({ rows }) => rows.length > 0);
 }

@@ -1,4 +1,4 @@
-import { findNextAppointment } from "@/lib/domain/appointments/appointmentTimeline";
+import { findReportAppointment } from "@/lib/domain/appointments/appointmentTimeline";
 import { getCanonicalUnit } from "@/lib/domain/labs/labUnits";
 import { listLabSeries, type LabResult } from "@/lib/domain/labs/listLabResults";
 import type { Treatment } from "@/lib/domain/report/listTreatments";
@@ -92,16 +92,26 @@ function buildLabList({ source, t, formatRecentDate }: ReportModel): SummaryList
       { label: t("report.pdf.labs.latest"), share: 29 },
       { label: t("report.pdf.labs.previous"), share: 29 },
     ],
-    rows: listLabSeries(labReports).map(({ test, results, latest }) => [
-      { text: getLabTestName(test, t), muted: getCanonicalUnit(test) },
+    rows: listLabSeries(labReports).map(({ results, latest }) => [
+      { text: isolateText(getLabTestName(latest, t)), muted: getCanonicalUnit(latest.test) },
       { strong: formatLabNumber(latest), muted: describeDate(latest) },
       describePrevious(results.at(-2)),
     ]),
   };
 }
 
+/** The latest episode of each sign has priority, so that a frequent sign cannot hide a rare one. */
 function buildWarningList(model: ReportModel): SummaryList {
   const { warningEpisodes, loggedDays, t } = model;
+  const signs = warningEpisodes.map(({ sign }) => sign);
+  const latestIndexes = [...new Set(signs)].map((sign) => signs.indexOf(sign));
+  const rows = warningEpisodes.map((episode) => {
+    const values = { count: countDays(episode), stoolCount: episode.maxStoolCount };
+    return [
+      { text: describeDates(episode, model) },
+      { text: t(`report.pdf.warnings.signs.${episode.sign}`, values) },
+    ];
+  });
   return {
     title: t("report.pdf.warnings.title"),
     emptyText: t(loggedDays.length > 0 ? "report.pdf.warnings.empty" : "report.pdf.noEntries"),
@@ -109,18 +119,17 @@ function buildWarningList(model: ReportModel): SummaryList {
       { label: t("report.pdf.date"), share: 39 },
       { label: t("report.pdf.warnings.entry"), share: 61 },
     ],
-    rows: warningEpisodes.map((episode) => {
-      const values = { count: countDays(episode), stoolCount: episode.maxStoolCount };
-      return [
-        { text: describeDates(episode, model) },
-        { text: t(`report.pdf.warnings.signs.${episode.sign}`, values) },
-      ];
-    }),
+    rows,
+    priorityRows: rows.filter((_row, index) => latestIndexes.includes(index)),
   };
 }
 
 function buildQuestionList({ source, t, formatDate }: ReportModel): SummaryList | undefined {
-  const appointment = findNextAppointment(source.appointments, source.today);
+  const appointment = findReportAppointment(
+    source.appointments,
+    source.today,
+    source.appointmentId,
+  );
   if (!appointment || appointment.questions.length === 0) return undefined;
   return {
     title: t("report.pdf.questions.title", { date: formatDate(appointment.date) }),

@@ -15,7 +15,7 @@ export const CELL_PADDING = { vertical: 3, right: 8 };
 
 const PIXELS_PER_POINT = 96 / 72;
 
-/** The advance widths of semibold Inter, which is wider than Roboto, in em. */
+/** In em, from semibold Inter. It is wider than Roboto, which leaves room for a vendor's font. */
 const CHARACTER_WIDTHS: [pattern: RegExp, widthEm: number][] = [
   [/[ \u00A0.,:;'’!ijlI·]/, 0.3],
   [/[frt1/()]/, 0.41],

@@ -70,8 +70,10 @@ function renderCycleChart(summary: DoseCycleSummary, t: Translate): Html {
       ]
     );
   });
+  // Grid lines would run through the means that are printed above the bars.
+  const ticks = labelStep === 1 ? [0] : axis.ticks;
   return renderSvg(CONTENT_WIDTH, COUNT_ROW_Y + 8, [
-    axis.ticks.map((tick) => renderTick(String(tick), scaleY(tick), PLOT)),
+    ticks.map((tick) => renderTick(String(tick), scaleY(tick), PLOT)),
     renderBars(rectangles.slice(0, lastDaysStart), true),
     renderBars(rectangles.slice(lastDaysStart)),
     renderText(t("report.pdf.betweenDoses.day"), { x: 0, y: DAY_ROW_Y }),

@@ -62,14 +62,16 @@ function listCells({ date, checkIn, stoolLog }: LoggedDay, model: ReportModel): 
   // These details are optional in the stool log, so a 0 there is not an answer of "none".
   const renderStoolDetail = (answer: "urgency" | "blood"): HtmlContent =>
     stools && (checkIn || stools[answer] > 0) ? renderLevel(answer, stools[answer], model) : null;
+  const getStoolCount = (answer: "liquidStools" | "nightStools"): HtmlContent =>
+    checkIn ? checkIn[answer] : stoolLog?.[answer] || null;
   const cells = [
     `${formatWeekday(date).slice(0, 3)} ${formatDate(date)}`,
     checkIn ? renderScore(checkIn, model) : renderMuted(t("report.pdf.dailyLog.stoolLogOnly")),
     checkIn && renderLevel("wellbeing", checkIn.wellbeing, model),
     checkIn && renderLevel("pain", checkIn.pain, model),
     stools?.stools,
-    stools?.liquidStools,
-    stools?.nightStools,
+    getStoolCount("liquidStools"),
+    getStoolCount("nightStools"),
     renderStoolDetail("urgency"),
     renderStoolDetail("blood"),
     ...(scoreType === "HBI" ? [checkIn && renderMass(checkIn, model)] : []),

@@ -5,7 +5,7 @@ import { MISSING_VALUE } from "@/lib/i18n/format";
 import { isInRange } from "@/lib/time/localDate";
 
 import type { ReportModel } from "../buildReportModel";
-import { html, type Html } from "./html";
+import { html, isolateText, type Html } from "./html";
 import { renderHeading, renderMuted, renderTable } from "./renderTable";
 
 const DATE_COLUMN_SHARE = 14;
@@ -20,8 +20,8 @@ export function renderLabResults({ source, t, formatDate }: ReportModel): Html |
   const dates = new Set(labSeries.flatMap(({ results }) => results.map(({ date }) => date)));
   const columns = [
     { label: t("report.pdf.date"), share: DATE_COLUMN_SHARE },
-    ...labSeries.map(({ test }) => ({
-      label: `${getLabTestName(test, t)}, ${getCanonicalUnit(test)}`,
+    ...labSeries.map(({ latest }) => ({
+      label: `${isolateText(getLabTestName(latest, t))}, ${getCanonicalUnit(latest.test)}`,
       share: (100 - DATE_COLUMN_SHARE) / labSeries.length,
     })),
   ];

@@ -14,7 +14,6 @@ import type { ValueAxis } from "@/lib/ui/charts/valueAxis";
 import { PRINT_COLORS } from "@/lib/ui/theme/printColors";
 
 import type { ReportModel } from "../buildReportModel";
-import { describeMean } from "../describeFigures";
 import {
   renderDateLabels,
   renderLine,
@@ -25,6 +24,7 @@ import {
   TEXT_CENTER_OFFSET,
 } from "./chartParts";
 import { html, type Html, type HtmlContent } from "./html";
+import { listScoreCaptions } from "./listScoreCaptions";
 import { CONTENT_WIDTH, estimateHeight, HEADING_HEIGHT } from "./pageLayout";
 import { listSteroidLanes, renderSteroidLane, STEROID_LANE_HEIGHT } from "./renderSteroidLanes";
 import { renderHeading } from "./renderTable";
@@ -72,21 +72,6 @@ function renderBands(model: ReportModel, axis: ValueAxis, { scaleY }: LineGeomet
       renderText(label, { x: PLOT.left + PLOT.width + 8, y: previousLabelY + TEXT_CENTER_OFFSET }),
     ];
   });
-}
-
-function listCaptions({ scoreType, scoreSeries, checkIns, t, formatDate }: ReportModel): string[] {
-  const { latest, min, max, recordedDayCount } = scoreSeries;
-  if (!latest || min === null || max === null) return [t("report.pdf.score.empty")];
-  const summary = t("report.pdf.score.summary", {
-    latest: latest.value,
-    band: t(`common.bands.${getScoreBand({ scoreType, score: latest.value })}`).toLowerCase(),
-    date: formatDate(latest.date),
-    mean: describeMean(scoreSeries, t),
-    min,
-    max,
-  });
-  const count = checkIns.length - recordedDayCount;
-  return count > 0 ? [summary, t("report.pdf.score.otherType", { count })] : [summary];
 }
 
 function drawChart(model: ReportModel): MeasuredHtml & { legend: HtmlContent } {
@@ -144,7 +129,7 @@ function drawChart(model: ReportModel): MeasuredHtml & { legend: HtmlContent } {
 /** The score over the range, with its bands, warning signs, biologic doses and steroid courses. */
 export function renderScoreChart(model: ReportModel): MeasuredHtml {
   const chart = model.scoreSeries.latest ? drawChart(model) : null;
-  const captions = listCaptions(model);
+  const captions = listScoreCaptions(model);
   return {
     content: html`<section>
       ${renderHeading(model.t(`common.scoreNames.${model.scoreType}`), chart?.legend)}

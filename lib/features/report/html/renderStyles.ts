@@ -15,8 +15,8 @@ import {
 
 export type MarginText = { header: string; footer: string; page: string; pageOf: string };
 
-/** The system's fonts supply every script that these lack. */
-const FONT_FAMILY = "Inter, Roboto, Arial, sans-serif";
+/** Android's own font, so that the preview and the tests print as a phone does. */
+const FONT_FAMILY = "Roboto, sans-serif";
 
 const CONTENT_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }

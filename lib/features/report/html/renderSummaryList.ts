@@ -8,15 +8,15 @@ function renderCell({ strong, text, muted }: SummaryCell): Html {
 
 /** The visible rows, and beneath them what `describeHiddenRows` says about the others. */
 export function renderSummaryList(
-  { title, emptyText, columns, rows, visibleCount }: FittedList,
+  { title, emptyText, columns, rows, visibleRows }: FittedList,
   describeHiddenRows?: (rowCount: number) => string,
 ): Html {
-  const hiddenCount = rows.length - visibleCount;
+  const hiddenCount = rows.length - visibleRows.length;
   const closingLine = hiddenCount > 0 ? describeHiddenRows?.(hiddenCount) : undefined;
   const remark = rows.length === 0 ? emptyText : closingLine;
-  const visibleRows = rows.slice(0, visibleCount).map((row) => row.map(renderCell));
+  const cells = visibleRows.map((row) => row.map(renderCell));
   return html`<section>
-    ${renderHeading(title)} ${visibleCount > 0 && renderTable(columns, visibleRows)}
+    ${renderHeading(title)} ${cells.length > 0 && renderTable(columns, cells)}
     ${remark && html`<p class="more muted">${remark}</p>`}
   </section>`;
 }

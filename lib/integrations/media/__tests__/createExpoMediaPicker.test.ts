@@ -4,11 +4,11 @@ import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { buildPickedFile } from "@/test/FakeMediaPicker";
+import { disk, resetDisk } from "@/test/fileSystemDouble";
 
 import { createExpoMediaPicker } from "../createExpoMediaPicker";
-import { disk, resetDisk } from "./fileSystemDouble";
 
-jest.mock("expo-file-system", () => jest.requireActual("./fileSystemDouble"));
+jest.mock("expo-file-system", () => jest.requireActual("@/test/fileSystemDouble"));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-camera", () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));

@@ -1,7 +1,8 @@
-import { createFileMediaStore } from "../createFileMediaStore";
-import { disk, resetDisk } from "./fileSystemDouble";
+import { disk, resetDisk } from "@/test/fileSystemDouble";
 
-jest.mock("expo-file-system", () => jest.requireActual("./fileSystemDouble"));
+import { createFileMediaStore } from "../createFileMediaStore";
+
+jest.mock("expo-file-system", () => jest.requireActual("@/test/fileSystemDouble"));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
 const SOURCE_URI = "file:///app/cache/staged.pdf";

@@ -1,11 +1,11 @@
 import { printToFileAsync } from "expo-print";
 
 import { TimeoutError } from "@/lib/time/withTimeout";
+import { disk, resetDisk } from "@/test/fileSystemDouble";
 
-import { disk, resetDisk } from "../../sharing/__tests__/fileSystemDouble";
 import { createExpoPdfPrinter, PRINT_TIMEOUT_MS } from "../createExpoPdfPrinter";
 
-jest.mock("expo-file-system", () => jest.requireActual("../../sharing/__tests__/fileSystemDouble"));
+jest.mock("expo-file-system", () => jest.requireActual("@/test/fileSystemDouble"));
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 
 const JOB = {

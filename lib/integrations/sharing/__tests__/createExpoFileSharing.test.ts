@@ -2,10 +2,11 @@ import { startActivityAsync } from "expo-intent-launcher";
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
 import { shareAsync } from "expo-sharing";
 
-import { createExpoFileSharing } from "../createExpoFileSharing";
-import { createCodedError, Directory, disk, resetDisk } from "./fileSystemDouble";
+import { createCodedError, Directory, disk, resetDisk } from "@/test/fileSystemDouble";
 
-jest.mock("expo-file-system", () => jest.requireActual("./fileSystemDouble"));
+import { createExpoFileSharing } from "../createExpoFileSharing";
+
+jest.mock("expo-file-system", () => jest.requireActual("@/test/fileSystemDouble"));
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-mail-composer", () => ({ composeAsync: jest.fn(), isAvailableAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -21,7 +22,7 @@ beforeEach(() => {
   jest.resetAllMocks();
   resetDisk();
   disk.files.set(FILE_URI, CONTENT);
-  Directory.pickDirectoryAsync.mockResolvedValue({ uri: "content://tree/Documents" });
+  Directory.pickDirectoryAsync.mockResolvedValue(new Directory("content://tree/Documents"));
 });
 
 test("openFile starts a viewer on the content URI, with permission to read it", async () => {
