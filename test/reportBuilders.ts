@@ -41,3 +41,10 @@ export async function renderSeededReport(
 ) {
   return renderReportHtml(await loadSeededSource(seed, overrides), paperSize);
 }
+
+/** The report's text, with one space between any two elements. */
+export async function readReport(seed: StorageSeed, request: Partial<ReportRequest> = {}) {
+  const html = await renderSeededReport(seed, request);
+  const body = html.slice(html.indexOf("<body>"));
+  return body.replace(/(<[^>]*>|\s)+/g, " ").replaceAll("&lt;", "<");
+}

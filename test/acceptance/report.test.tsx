@@ -78,7 +78,7 @@ describe("a report that is started from a later appointment", () => {
     });
     await openTab("Records");
     await pressRole("radio", /Appointments$/);
-    await pressButton(/Gastroenterologist.*Jan 19/);
+    await pressButton(/Tue, Jan 19/);
     await pressButton("Create a report");
     await pressButton("Create PDF");
     return services.pdfPrinter.jobs[0]?.html;

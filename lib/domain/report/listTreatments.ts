@@ -26,6 +26,7 @@ export type Treatment = {
   status: TreatmentStatus;
   phase: MedicationPhase | undefined;
   course: Course | undefined;
+  /** For an ended medication, as of its last day. */
   taper: TaperProgress | null;
   doses: Dose[];
   adherence: Adherence | null;
@@ -79,12 +80,17 @@ function buildTreatment(medication: Medication, source: ReportSource): Treatment
     (date) => date <= range.endDate,
   );
   const status = getStatus(medication, course, lastTakenDate, source);
+  const taperDates: Partial<Record<TreatmentStatus, LocalDate | undefined>> = {
+    current: range.endDate,
+    ended: course?.endDate,
+  };
+  const taperDate = taperDates[status];
   return {
     medication,
     status,
     phase: course ? findCurrentPhase(course, range.endDate) : medication.pausedPhases?.[0],
     course,
-    taper: status === "current" ? findTaperProgress(medication, range.endDate) : null,
+    taper: taperDate ? findTaperProgress(medication, taperDate) : null,
     doses,
     adherence: calculateAdherence(doses),
     lastTakenDate,

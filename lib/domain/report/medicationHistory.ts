@@ -7,6 +7,7 @@ import {
   type LocalDate,
 } from "@/lib/time/localDate";
 
+import { findPhaseAfterInduction } from "../doses/findPhaseAfterInduction";
 import { getIntervalDays } from "../doses/listScheduledDoses";
 
 /** Phases that follow one another. `endDate` is absent while the last one continues. */
@@ -51,14 +52,20 @@ export function overlapsRange(
   return startDate <= range.endDate && (endDate === undefined || endDate >= range.startDate);
 }
 
-/** A new time of day, or a moved infusion, is the same prescription. */
-function isSamePrescription(first: MedicationPhase, second: MedicationPhase): boolean {
+/** A new time of day, a moved infusion, or the next dose of an induction is the same prescription. */
+function isSamePrescription(
+  medication: Medication,
+  first: MedicationPhase,
+  second: MedicationPhase,
+): boolean {
+  const getRegularInterval = (phase: MedicationPhase): number =>
+    getIntervalDays(findPhaseAfterInduction(medication, phase) ?? phase);
   return (
     first.dose === second.dose &&
     first.unit === second.unit &&
     first.scheduleType === second.scheduleType &&
     first.times.length === second.times.length &&
-    getIntervalDays(first) === getIntervalDays(second)
+    getRegularInterval(first) === getRegularInterval(second)
   );
 }
 
@@ -69,7 +76,7 @@ function listChanges(medication: Medication): MedicationChange[] {
       const change = { date: phase.startDate, medication, phase };
       const previousPhase = phases[index - 1];
       if (!previousPhase) return [{ ...change, kind: courseIndex === 0 ? "started" : "resumed" }];
-      return isSamePrescription(previousPhase, phase)
+      return isSamePrescription(medication, previousPhase, phase)
         ? []
         : [{ ...change, kind: "changed", previousPhase }];
     });

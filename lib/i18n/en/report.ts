@@ -31,7 +31,7 @@ export const report = {
       unreadable:
         "Some entries that this report needs can’t be read, so it was not created. Try another period, or fewer sections.",
       failed:
-        "The PDF could not be created, so it doesn’t count as a report. Check that your phone has free space, then try again.",
+        "The PDF could not be created, and no free report was used. Check your phone’s free space.",
     },
   },
   sections: {

@@ -66,6 +66,7 @@ export const reportPdf = {
     taken: "Doses taken",
     status: "Last / next",
     taper: "{{schedule}}, taper step {{stepNumber}} of {{stepCount}}",
+    endedTaper: "{{schedule}}, tapered from {{amount}}",
     adherence: "{{taken}} of {{due}} ({{percent}}%)",
     asNeeded: "{{count}} as needed",
     last: "Last {{date}}",
@@ -169,6 +170,9 @@ export const reportPdf = {
     percent: "Taken of those due",
     lastNotTaken: "Last not taken",
     asNeeded: "As needed",
+    takenOn: "taken on {{dates}}",
+    late: "{{date}} ({{days}} late)",
+    early: "{{date}} ({{days}} early)",
   },
   wearables: { title: "Wearable trends", source: "from Health Connect, not clinically validated" },
   dailyLog: {

@@ -1,5 +1,5 @@
 import type { DoseEvent } from "@/lib/contracts/medication";
-import { buildDoseEvent, buildMedication } from "@/test/medicationBuilders";
+import { buildDailyPhase, buildDoseEvent, buildMedication } from "@/test/medicationBuilders";
 
 import { summarizeSteroidUse } from "../summarizeSteroidUse";
 
@@ -39,4 +39,12 @@ test.each([
   ["2026-12-17", 2],
 ])("doses on 2026-12-01 and %s are %i courses", (secondDate, courseCount) => {
   expect(summarizeDates(["2026-12-01", secondDate]).courseCount).toBe(courseCount);
+});
+
+test("weeks without a logged dose do not split a scheduled course", () => {
+  const phases = [buildDailyPhase({ startDate: "2026-11-01", endDate: "2026-12-31" })];
+  const steroid = buildMedication({ class: "steroid", phases });
+  const events = ["2026-11-01", "2026-12-20"].map((date) => buildDoseEvent(steroid, date));
+
+  expect(summarizeSteroidUse([steroid], events, "2027-01-10").courseCount).toBe(1);
 });

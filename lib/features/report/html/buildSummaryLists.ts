@@ -3,6 +3,7 @@ import { getCanonicalUnit } from "@/lib/domain/labs/labUnits";
 import { listLabSeries, type LabResult } from "@/lib/domain/labs/listLabResults";
 import type { Treatment } from "@/lib/domain/report/listTreatments";
 import { hasSection } from "@/lib/domain/report/ReportSource";
+import { formatDoseAmount } from "@/lib/features/medications/describeSchedule";
 import { formatLabNumber, getLabTestName } from "@/lib/features/records/formatLabValue";
 import { formatFullDate, MISSING_VALUE } from "@/lib/i18n/format";
 import { countDays, type LocalDate } from "@/lib/time/localDate";
@@ -15,11 +16,18 @@ import type { SummaryCell, SummaryList, SummaryLists } from "./SummaryList";
 
 const NO_BREAK_SPACE = "\u00A0";
 
-function describeDose({ phase, taper }: Treatment, { t }: ReportModel): string {
+function describeDose({ medication, status, phase, taper }: Treatment, { t }: ReportModel): string {
   if (!phase) return MISSING_VALUE;
-  const schedule = describePhase(phase, t);
+  const schedule = describePhase(medication, phase, t);
   if (!taper) return schedule;
-  const { stepNumber, stepCount } = taper;
+  const { stepNumber, stepCount, stepDoses } = taper;
+  if (status === "ended") {
+    const amount = formatDoseAmount({
+      dose: Math.max(...stepDoses),
+      unit: isolateText(phase.unit),
+    });
+    return t("report.pdf.treatment.endedTaper", { schedule, amount });
+  }
   return t("report.pdf.treatment.taper", { schedule, stepNumber, stepCount });
 }
 

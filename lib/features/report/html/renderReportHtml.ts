@@ -8,10 +8,11 @@ import { formatDateRange, formatFullDate } from "@/lib/i18n/format";
 
 import { buildReportModel, type ReportModel } from "../buildReportModel";
 import { html, isolateText, type Html } from "./html";
+import { renderAdherence } from "./renderAdherence";
 import { renderBetweenDoses } from "./renderBetweenDoses";
 import { renderDailyLog, renderNotes } from "./renderDailyLog";
 import { renderLabResults } from "./renderLabResults";
-import { renderAdherence, renderMedicationChanges } from "./renderMedications";
+import { renderMedicationChanges } from "./renderMedications";
 import { renderStyles } from "./renderStyles";
 import { getReportTitle, renderSummaryPage } from "./renderSummaryPage";
 import { renderCustomSymptoms, renderSymptoms } from "./renderSymptoms";
