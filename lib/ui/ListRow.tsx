@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
@@ -21,6 +21,9 @@ type Props = {
   onPress?: (() => void) | undefined;
 };
 
+/** Above this, a long word needs the width of the icon tile on a small phone. */
+const MAX_ICON_FONT_SCALE = 1.5;
+
 export function ListRow({
   title,
   subtitle,
@@ -30,9 +33,10 @@ export function ListRow({
   trailing,
   onPress,
 }: Props): ReactElement {
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && hasRoomForIcon && <IconTile icon={icon} tone={tone} />)}
       <Column gap={0} isFlexible>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle !== undefined && (
