@@ -45,6 +45,16 @@ async function openMeds(phoneState: Partial<FakeNotifications>, medications = [b
   return services;
 }
 
+test("a dose recorded with the app closed is taken when the app opens hours later", async () => {
+  const { services, clock } = await startReminders({ medications: [buildMedication()] });
+  clock.setLocalTime("2027-01-11", "08:05");
+  await pressLatestAction(services, "taken");
+  clock.setLocalTime("2027-01-11", "21:00");
+  await startApp(services);
+  await openTab("Meds");
+  expect(screen.getByText("100 mg · Taken at 08:05")).toBeOnTheScreen();
+});
+
 test("acceptance 4: Taken on the 08:00 reminder stores a taken dose and updates adherence", async () => {
   const medication = buildMedication({ phases: [buildDailyPhase({ startDate: "2027-01-11" })] });
   const services = await openMeds({}, [medication]);

@@ -1,4 +1,5 @@
 import type { DoseEvent, Medication } from "@/lib/contracts/medication";
+import { groupBy } from "@/lib/domain/statistics/groupBy";
 import {
   addDays,
   compareChronologically,
@@ -26,7 +27,7 @@ export type DoseClock = { now: number; today: LocalDate; timeZone: string };
 export type MedicationState = {
   medication: Medication;
   status: MedicationStatus;
-  /** The doses around today, in time order. For an interval schedule they go back 90 days. */
+  /** In time order: yesterday to tomorrow, or `getRecentDoseRange` for an interval schedule. */
   doses: Dose[];
   overdueDose: Dose | undefined;
   nextOpenDate: LocalDate | undefined;
@@ -45,10 +46,14 @@ export function buildMedicationStates(
   eventRange: DateRange = getRecentDoseRange(clock.today),
 ): MedicationState[] {
   const { today } = clock;
+  const eventsByMedicationId = groupBy(doseEvents, (event) => event.medicationId);
+  // Only an interval dose is overdue for days, or recorded days early.
+  const dailyRange = { startDate: addDays(today, -1), endDate: addDays(today, 1) };
   return medications.map((medication) => {
     const hasInterval = medication.phases.some((phase) => phase.scheduleType === "interval");
-    const range = hasInterval ? eventRange : getChangeContextRange(today);
-    const doses = listDoses([medication], doseEvents, { ...range, ...clock });
+    const range = hasInterval ? eventRange : dailyRange;
+    const events = eventsByMedicationId.get(medication.id) ?? [];
+    const doses = listDoses([medication], events, { ...range, ...clock });
     return {
       medication,
       status: getMedicationStatus(medication, today),

@@ -15,7 +15,7 @@ import { joinPhases, shiftPhases, slicePhasesBefore, slicePhasesFrom } from "./p
 
 const WEEK_DAY_COUNT = 7;
 
-/** `doses` are those of one medication, in time order, and cover `getChangeContextRange`. */
+/** `doses` are those of one medication, in time order, from yesterday to its last recorded one. */
 export type ChangeContext = {
   doses: readonly Dose[];
   now: number;

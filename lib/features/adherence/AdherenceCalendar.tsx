@@ -5,6 +5,7 @@ import { PeriodHeader } from "@/lib/features/doses/PeriodHeader";
 import { useDoses } from "@/lib/features/doses/useDoses";
 import { RangePlaceholder } from "@/lib/features/shell/RangePlaceholder";
 import { useToday } from "@/lib/features/shell/storeHooks";
+import { useServices } from "@/lib/features/shell/useServices";
 import { formatMonth, formatWeekday, formatWeekdayDate } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { addMonths, getMonthKey, getMonthRange, type LocalDate } from "@/lib/time/localDate";
@@ -67,7 +68,8 @@ export function AdherenceCalendar({ medicationId, onOpenDay }: Props): ReactElem
   const today = useToday();
   const [month, setMonth] = useState(getMonthKey(today));
   const { status, doses } = useDoses(getMonthRange(month), medicationId);
-  const weeks = buildCalendarModel(month, doses, today);
+  const firstWeekdayIndex = useServices().deviceInfo.getFirstWeekdayIndex();
+  const weeks = buildCalendarModel(month, doses, { today, firstWeekdayIndex });
 
   return (
     <Card style={styles.card}>
@@ -134,5 +136,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.tones.accent.tint,
   },
   mark: { height: MARK_SIZE + 2 },
-  legend: { paddingHorizontal: 40 },
+  legend: { paddingHorizontal: 24 },
 }));

@@ -25,20 +25,22 @@ function getDayState(dayDoses: readonly Dose[]): DayState {
   );
 }
 
-/** The weeks of `month`, each from Sunday to Saturday. After `today`, only interval doses show. */
+/** The weeks of `month`. After `today`, only interval doses show. `firstWeekdayIndex` 0 is Sunday. */
 export function buildCalendarModel(
   month: MonthKey,
   doses: readonly Dose[],
-  today: LocalDate,
+  { today, firstWeekdayIndex }: { today: LocalDate; firstWeekdayIndex: number },
 ): CalendarDay[][] {
   const markedDoses = doses.filter(
     (dose) => dose.date <= today || dose.scheduleType === "interval",
   );
   const dosesByDate = groupBy(markedDoses, (dose) => dose.date);
   const { startDate, endDate } = getMonthRange(month);
+  const getColumnIndex = (date: LocalDate): number =>
+    (getWeekdayIndex(date) - firstWeekdayIndex + 7) % 7;
   const days = listDates({
-    startDate: addDays(startDate, -getWeekdayIndex(startDate)),
-    endDate: addDays(endDate, 6 - getWeekdayIndex(endDate)),
+    startDate: addDays(startDate, -getColumnIndex(startDate)),
+    endDate: addDays(endDate, 6 - getColumnIndex(endDate)),
   }).map((date) => ({
     date,
     isInMonth: getMonthKey(date) === month,

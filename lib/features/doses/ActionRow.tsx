@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import type { IconName } from "@/lib/ui/Icon";
+import { Icon, type IconName } from "@/lib/ui/Icon";
 import { IconTile } from "@/lib/ui/IconTile";
 import { Column, Row } from "@/lib/ui/Layout";
 import { Text } from "@/lib/ui/Text";
@@ -42,6 +42,7 @@ export function ActionRow({
             </Text>
           ))}
         </Column>
+        {onPress && !children && <Icon name="chevron-forward" size={18} color="secondary" />}
       </Touchable>
       <Row gap={2}>{children}</Row>
       {warning !== undefined && (
@@ -63,6 +64,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 10,
   },
-  text: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   warning: { width: "100%", paddingTop: 4 },
 });

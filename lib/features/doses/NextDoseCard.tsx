@@ -10,6 +10,7 @@ import { Column } from "@/lib/ui/Layout";
 import { ListCard } from "@/lib/ui/ListCard";
 import { ListRow } from "@/lib/ui/ListRow";
 
+import { ActionRow } from "./ActionRow";
 import { buildNextDoseModel, type NextDoseModel } from "./buildNextDoseModel";
 import { RescheduleQuestions } from "./RescheduleQuestions";
 import { useDoseActions } from "./useDoseActions";
@@ -24,30 +25,30 @@ function NextDoseRow({
   onOpenDose,
 }: Navigation & { model: NextDoseModel }): ReactElement {
   const { t, formatTime } = useTextContext();
-  const { medication, dose, title, lines, canTake } = model;
+  const { medication, dose, title, lines, warning, canTake } = model;
   const openDose = (): void => onOpenDose(dose);
   const { takeDose } = useDoseActions(medication, dose, openDose);
   const label = t("medications.dose.taken");
   const labelValues = { action: label, name: medication.name, time: formatTime(dose.time) };
   const isOverdue = dose.status === "missed";
   return (
-    <ListRow
+    <ActionRow
       icon={isOverdue ? "alert" : "medical"}
       tone={isOverdue ? "caution" : "accent"}
       title={title}
-      subtitle={lines.join("\n")}
+      lines={lines}
+      warning={warning}
       onPress={isOverdue ? openDose : onOpenMeds}
-      trailing={
-        canTake && (
-          <Button
-            variant="secondary"
-            label={label}
-            accessibilityLabel={t("medications.dose.actionLabel", labelValues)}
-            onPress={takeDose}
-          />
-        )
-      }
-    />
+    >
+      {canTake && (
+        <Button
+          variant="secondary"
+          label={label}
+          accessibilityLabel={t("medications.dose.actionLabel", labelValues)}
+          onPress={takeDose}
+        />
+      )}
+    </ActionRow>
   );
 }
 

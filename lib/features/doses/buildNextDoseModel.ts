@@ -16,6 +16,7 @@ export type NextDoseModel = {
   dose: Dose;
   title: string;
   lines: string[];
+  warning: string | undefined;
   /** False for a dose that is hours away, so that a second tap cannot record the following one. */
   canTake: boolean;
 };
@@ -56,15 +57,14 @@ export function buildNextDoseModel(
 
   return [...overdueDoses, ...(nextDose ? [nextDose] : [])].map(({ state, dose }) => {
     const hasConcurrentDoses = dose === nextDose?.dose && concurrentCount > 0;
-    const note = hasConcurrentDoses
-      ? context.t("medications.home.moreDoses", { count: concurrentCount })
-      : describeOverdueRisk(state, dose, context);
+    const concurrentText = context.t("medications.home.moreDoses", { count: concurrentCount });
     const remainingMs = Date.parse(dose.scheduledAt) - context.now;
     return {
       medication: state.medication,
       dose,
       title: `${state.medication.name} ${formatDoseAmount(dose)}`,
-      lines: [describeDueTime(dose, context), ...(note ? [note] : [])],
+      lines: [describeDueTime(dose, context), ...(hasConcurrentDoses ? [concurrentText] : [])],
+      warning: describeOverdueRisk(state, dose, context),
       canTake: dose.date <= context.today && remainingMs <= MAX_EARLY_TAP_MS,
     };
   });

@@ -87,8 +87,8 @@ export function MedicationFields({ form, setup, state }: Props): ReactElement {
           />
         </Notice>
       )}
-      <DateFields control={control} minStartDate={setup.minStartDate} />
       {schedule.scheduleType === "daily" && <TaperCard form={form} phases={phases} />}
+      <DateFields control={control} minStartDate={setup.minStartDate} />
       {schedule.scheduleType === "interval" && <InductionCard control={control} />}
       {phases && <EditorPreview state={state} phases={phases} />}
       <ClassCard control={control} />

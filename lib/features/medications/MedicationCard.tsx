@@ -51,7 +51,7 @@ export function MedicationCard({ state, onPress }: Props): ReactElement {
         />
         <Column gap={0} isFlexible>
           <Text variant={onPress ? "bodyStrong" : "heading"}>{title}</Text>
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.7}>
             {subtitle}
           </Text>
         </Column>

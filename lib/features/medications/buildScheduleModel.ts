@@ -20,7 +20,8 @@ export function buildPhaseRow(phase: MedicationPhase, { t, today }: TextContext)
   const value = describeSchedule(phase, t);
   if (!phase.endDate) return { label: t("medications.schedule.from", { date }), value };
   if (phase.endDate === phase.startDate) return { label: date, value };
-  return { label: `${date} – ${formatDate(phase.endDate, today)}`, value };
+  const label = `${formatDate(phase.startDate, phase.endDate)} – ${formatDate(phase.endDate, today)}`;
+  return { label, value };
 }
 
 function listIntervalRows(phases: MedicationPhase[], { today }: TextContext): ScheduleRow[] {

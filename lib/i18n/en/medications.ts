@@ -129,7 +129,7 @@ export const medications = {
     recentDoses: "Recent doses",
     manage: "Manage",
     recordNext: "Record the next dose",
-    recordNextHint: "Whether it was early, on time or late",
+    recordNextHint: "Early, on time or late",
     move: "Move the next dose",
     moveHint: "For a new appointment or a delay",
     addEarlier: "Add an earlier dose",
@@ -251,7 +251,7 @@ export const medications = {
   },
   adherence: {
     title: "Adherence",
-    summary: "{{short}} in 30 days · {{long}} in 90 days",
+    summary: "{{short}} in 30 days · {{long}}\u00A0in\u00A090\u00A0days",
     noDosesYet: "No scheduled dose has been due yet",
     period: "Last {{count}} days",
     takenOfDue: "{{takenCount}} of {{dueCount}} taken",

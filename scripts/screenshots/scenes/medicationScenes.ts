@@ -109,6 +109,31 @@ export const medicationScenes: Scene[] = [
     },
   },
   {
+    name: "meds-methotrexate",
+    sample: "Empty",
+    async run(app, capture) {
+      await openEditor(app, "Methotrexate pre-filled pen for injection");
+      await app.enterText("Dose", "17.5");
+      await app.pressButton(/^First or next dose/);
+      await app.pickValue("2027-01-12");
+      await app.pressButton("Save");
+      await app.pressDevControl("button", "+7 days");
+      await capture("overdue");
+      await app.openTab("Home");
+      await capture("home");
+      await app.pressButton(/^Taken: Methotrexate/);
+      await app.pressButton("Today");
+      await app.openTab("Meds");
+      await capture("question");
+      await app.pressButton(/Immunomodulator/);
+      await app.pressButton(/^Move the next dose/);
+      await app.pressButton(/^New date/);
+      await app.pickValue("2027-01-25");
+      await app.pressButton("Save");
+      await capture("confirmation");
+    },
+  },
+  {
     name: "meds-overdue",
     sample: "Crohn’s on a biologic",
     async run(app, capture) {
