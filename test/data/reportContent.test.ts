@@ -130,7 +130,9 @@ test("the level of one drug is not the previous value of another", async () => {
     buildLabReport({ date, values: [{ test: "drugLevel", ...level }] }),
   );
 
-  expect(await readReport({ labReports })).toContain("level µg/mL 11 (Dec 2) 9 (Jun 1)");
+  expect(await readReport({ labReports })).toContain(
+    "level µg/mL 11 (Dec 2) 9 (Jun 1) Infliximab level µg/mL 2 (Sep 9) —",
+  );
 });
 
 test("a denied wearable metric is left out", async () => {

@@ -105,3 +105,9 @@ test("a late biologic dose prints with its real date and its delay", async () =>
     "Adalimumab taken on Jan 7 (3 days late)",
   );
 });
+
+test("a long report lists only the last eight dates of a biologic", async () => {
+  const range = { startDate: "2026-06-01", endDate: "2027-01-10" };
+
+  expect(await readReport(SAMPLE, { range })).toContain("most recently taken on Oct 1 · Oct 15");
+});

@@ -20,7 +20,7 @@ export function listLabResults(labReports: readonly LabReport[]): LabResult[] {
     .sort((first, second) => compareChronologically(first.date, second.date));
 }
 
-/** One series for each measure that has a result, in the order of `labTestSchema`. */
+/** One series for each measure that has a result, in the order of `labTestSchema`, latest drug first. */
 export function listLabSeries(labReports: readonly LabReport[]): LabSeries[] {
   const getTestIndex = ({ latest }: LabSeries): number =>
     labTestSchema.options.indexOf(latest.test);
@@ -29,5 +29,9 @@ export function listLabSeries(labReports: readonly LabReport[]): LabSeries[] {
       const latest = results.at(-1);
       return latest ? [{ key, results, latest }] : [];
     })
-    .sort((first, second) => getTestIndex(first) - getTestIndex(second));
+    .sort(
+      (first, second) =>
+        getTestIndex(first) - getTestIndex(second) ||
+        compareChronologically(second.latest.date, first.latest.date),
+    );
 }

@@ -171,6 +171,7 @@ export const reportPdf = {
     lastNotTaken: "Last not taken",
     asNeeded: "As needed",
     takenOn: "taken on {{dates}}",
+    lastTakenOn: "most recently taken on {{dates}}",
     late: "{{date}} ({{days}} late)",
     early: "{{date}} ({{days}} early)",
   },

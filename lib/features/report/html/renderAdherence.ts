@@ -7,6 +7,8 @@ import type { ReportModel } from "../buildReportModel";
 import { html, type Html, type HtmlContent } from "./html";
 import { renderHeading, renderMuted, renderName, renderTable } from "./renderTable";
 
+const MAX_LISTED_DOSE_COUNT = 8;
+
 function listAdherenceRows(treatment: Treatment, { t, formatDate }: ReportModel): HtmlContent[][] {
   const { medication, adherence, doses } = treatment;
   const name = renderName(medication.name);
@@ -34,7 +36,7 @@ function listAdherenceRows(treatment: Treatment, { t, formatDate }: ReportModel)
   return rows;
 }
 
-/** The dates on which a biologic was given, each with its distance from the due date. */
+/** The latest dates on which a biologic was given, each with its distance from the due date. */
 function renderBiologicDates({ medication, doses }: Treatment, model: ReportModel): Html | null {
   const { t, formatDate } = model;
   if (medication.class !== "biologic") return null;
@@ -49,7 +51,10 @@ function renderBiologicDates({ medication, doses }: Treatment, model: ReportMode
     });
   });
   if (dates.length === 0) return null;
-  const text = t("report.pdf.adherence.takenOn", { dates: dates.join(" · ") });
+  const key = dates.length > MAX_LISTED_DOSE_COUNT ? "lastTakenOn" : "takenOn";
+  const text = t(`report.pdf.adherence.${key}`, {
+    dates: dates.slice(-MAX_LISTED_DOSE_COUNT).join(" · "),
+  });
   return html`<p class="more">${renderName(medication.name)} ${renderMuted(text)}</p>`;
 }
 
