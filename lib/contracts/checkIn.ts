@@ -32,7 +32,7 @@ export type ScoreType = z.infer<typeof scoreTypeSchema>;
 const severitySchema = z.int().min(0).max(3);
 const stoolCountSchema = z.int().min(0).max(MAX_STOOL_COUNT);
 
-export const checkInAnswersSchema = z.object({
+const checkInAnswersSchema = z.object({
   wellbeing: z.int().min(0).max(4),
   energy: z.int().min(0).max(10),
   pain: severitySchema,
@@ -50,7 +50,7 @@ export const checkInAnswersSchema = z.object({
 export type CheckInAnswers = z.infer<typeof checkInAnswersSchema>;
 
 /** A yes/no symptom stores 1 or 0. An unanswered symptom has no value. */
-export const customValueSchema = z.object({
+const customValueSchema = z.object({
   symptomId: idSchema,
   value: z.int().min(0).max(10),
 });

@@ -7,7 +7,7 @@ import { idSchema, instantSchema, localDateSchema } from "./primitives";
 const groupSummarySchema = z.object({ mean: z.number(), dayCount: z.int().min(1) });
 
 /** The numbers that a tip states. They are stored, so that its text is the same all day. */
-export const tipFindingSchema = z.object({
+const tipFindingSchema = z.object({
   /** The custom symptom or the medication that the tip is about. */
   subjectId: idSchema.optional(),
   /** The watch metric that the tip was computed from. */

@@ -8,6 +8,7 @@ import { CheckInFooter } from "@/lib/features/checkIn/CheckInFooter";
 import { EditObserver } from "@/lib/features/checkIn/EditObserver";
 import { useCheckInEditor } from "@/lib/features/checkIn/useCheckInEditor";
 import { usePerceivedDate } from "@/lib/features/checkIn/usePerceivedDate";
+import { formatMonthDay, formatWeekdayDate } from "@/lib/i18n/format";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { RADII, SCREEN_INSET, TAB_BAR_HEIGHT } from "@/lib/ui/theme/metrics";
 import { createStyles } from "@/lib/ui/theme/ThemeContext";
@@ -22,10 +23,15 @@ const CheckInTabForm = memo(function CheckInTabForm({ navigation, onEditsChange 
   const t = useTranslate();
   const styles = useStyles();
   const editor = useCheckInEditor();
+  const { date, checkIn } = editor.day;
   return (
     <TabScreen
       title={t("checkIn.title")}
-      subtitle={t(editor.day.checkIn ? "checkIn.editSubtitle" : "checkIn.newSubtitle")}
+      subtitle={
+        checkIn
+          ? t("checkIn.editSubtitle", { day: formatMonthDay(date) })
+          : formatWeekdayDate(date, date)
+      }
       footer={
         editor.status === "ready" && (
           <>

@@ -1,7 +1,7 @@
 import { addDays, type DateRange, type LocalDate } from "@/lib/time/localDate";
 import type { LocalTime } from "@/lib/time/zonedTime";
 
-export const MAX_BACKDATE_DAYS = 7;
+const MAX_BACKDATE_DAYS = 7;
 
 /** Before this time, a person who checks in usually means the day that has just ended. */
 const LATE_NIGHT_END: LocalTime = "04:00";

@@ -5,7 +5,7 @@ import { calculateMean, calculateSampleVariance } from "../statistics/descriptiv
 import { selectComparableSeries, type SeriesKind } from "./comparableSeries";
 
 export const RECENT_WINDOW_DAYS = 7;
-export const BASELINE_WINDOW_DAYS = 28;
+const BASELINE_WINDOW_DAYS = 28;
 export const COMPARISON_WINDOW_DAYS = RECENT_WINDOW_DAYS + BASELINE_WINDOW_DAYS;
 export const MIN_RECENT_DAY_COUNT = 4;
 export const MIN_BASELINE_DAY_COUNT = 21;

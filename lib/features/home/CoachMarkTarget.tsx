@@ -25,7 +25,7 @@ function CoachMark({
         {t(`home.coach.${id}.title`)}
       </Text>
       <Text color="onAccent">{t(`home.coach.${id}.text`)}</Text>
-      <Row gap={4} style={styles.buttons}>
+      <Row gap={4} justify="flex-end" isWrapping style={styles.buttons}>
         <Text variant="caption" color="onAccent" style={styles.progress}>
           {t("home.coach.progress", { step, count: COACH_MARK_IDS.length })}
         </Text>
@@ -90,7 +90,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.accentFill,
   },
   buttons: { marginTop: 6 },
-  progress: { flex: 1 },
+  progress: { flexGrow: 1 },
   button: {
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 18,

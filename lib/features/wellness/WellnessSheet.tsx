@@ -24,7 +24,11 @@ export function WellnessSheet({ model, onClose }: Props): ReactElement {
   return (
     <Sheet title={t("wellness.title")} closeLabel={t("common.close")} onClose={onClose}>
       <Row gap={16}>
-        <ProgressRing percent={latest?.value ?? null} size={76} />
+        <ProgressRing
+          percent={latest?.value ?? null}
+          size={76}
+          tone={latest?.hasWarningSigns ? "critical" : "accent"}
+        />
         <Column gap={4} align="flex-start" isFlexible>
           <Text variant="bodyStrong">
             {latest

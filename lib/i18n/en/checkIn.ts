@@ -1,14 +1,13 @@
 export const checkIn = {
   title: "Check-in",
-  newSubtitle: "Not saved yet",
-  editSubtitle: "Already saved",
+  editSubtitle: "Editing {{day}}",
   score: "{{scoreType}} {{score}}",
   saved: "Check-in saved: {{scoreType}} {{score}}",
   savedForDay: "Saved for {{day}}: {{scoreType}} {{score}}",
   unreadable: {
     title: "This day can’t be opened",
     message:
-      "The check-ins of its month can’t be read, and saving would overwrite them. They have been left untouched. The stool log is stored separately.",
+      "The check-ins of its month can’t be read, so none can be added to it. Stools can still be logged on Home.",
   },
   dateRejected: "A check-in can be for today or one of the 7 days before it. Choose another day.",
   day: {
