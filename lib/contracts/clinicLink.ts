@@ -18,7 +18,7 @@ export const clinicLinkSchema = remoteLinkSchema.extend({
 export type ClinicLink = z.infer<typeof clinicLinkSchema>;
 
 /** What adherence depends on, besides the dose events. */
-export const scheduleSnapshotSchema = z.object({
+const scheduleSnapshotSchema = z.object({
   medications: z.array(medicationSchema),
   now: z.number(),
   timeZone: z.string(),

@@ -37,7 +37,6 @@ export const CARD_LANGUAGES = [
 export type CardLanguage = (typeof CARD_LANGUAGES)[number];
 
 export const restroomCardSettingsSchema = z.object({ language: z.string() });
-export type RestroomCardSettings = z.infer<typeof restroomCardSettingsSchema>;
 
 /** It holds no text, so that the issuer's key signs only the bundled wording. */
 export const walletPassRequestSchema = z.strictObject({

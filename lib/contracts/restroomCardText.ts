@@ -1,6 +1,6 @@
 import type { CardLanguage } from "./restroomCard";
 
-export type CardText = {
+type CardText = {
   /** The name of the language in that language. */
   name: string;
   label: string;

@@ -125,6 +125,15 @@ describe("restore", () => {
     expect(await services.notifications.listScheduled()).not.toEqual([]);
   });
 
+  test("a new phone is asked for the permission that the restored reminders need", async () => {
+    const services = await reviewOnNewPhone();
+    services.notifications.permission = "requestable";
+
+    await pressButton("Restore");
+
+    expect(services.notifications.promptCount).toBe(1);
+  });
+
   test("it warns about entries that are later than the file", async () => {
     await reviewOverHistory();
 

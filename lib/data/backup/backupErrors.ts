@@ -1,4 +1,4 @@
-export type BackupErrorReason =
+type BackupErrorReason =
   | "foreign"
   | "damaged"
   | "encoding"

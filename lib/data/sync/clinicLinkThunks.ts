@@ -9,7 +9,7 @@ import type { AppThunk } from "../store";
 import { runLinkTransaction } from "./linkTransactions";
 import { runSignInRequest, type SignInFailure } from "./runSignInRequest";
 
-export type RedeemOutcome = RedeemResponse | SignInFailure;
+type RedeemOutcome = RedeemResponse | SignInFailure;
 
 function storeLink(remoteLink: RemoteLink, active: boolean): AppThunk<Promise<void>> {
   return (dispatch, _getState, { clock }) =>

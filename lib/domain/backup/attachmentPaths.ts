@@ -8,7 +8,7 @@ const ATTACHMENT_PATH_PATTERN = new RegExp(
 );
 
 /** The documents that refer to files. */
-export type AttachmentOwners = {
+type AttachmentOwners = {
   labReports: LabReport[];
   appointments: Appointment[];
   reports: Report[];

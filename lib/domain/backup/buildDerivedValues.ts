@@ -23,7 +23,7 @@ type DerivedValuesInput = {
   timeZone: string;
 };
 
-export type DerivedValues = {
+type DerivedValues = {
   /** Each missed dose, and each pending dose up to the end of today. */
   unrecordedDoses: Omit<Dose, "event">[];
   dailyInsights: DailyInsight[];

@@ -6,7 +6,7 @@ import type { Translate } from "@/lib/i18n/translate";
 import { getEarlierDate, getLaterDate, type DateRange } from "@/lib/time/localDate";
 import { toLocalDate } from "@/lib/time/zonedTime";
 
-export type RestoreModel = {
+type RestoreModel = {
   title: string;
   /** Whose records they are. */
   subtitle: string;

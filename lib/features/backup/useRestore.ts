@@ -11,6 +11,8 @@ import type { AppThunk } from "@/lib/data/store";
 import type { Snapshot } from "@/lib/domain/backup/snapshotRetention";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 
+import { reconcileReminders } from "../reminders/reconcileReminders";
+import { requestReminderPermission } from "../reminders/requestReminderPermission";
 import { useAppDispatch, useAppSelector } from "../shell/storeHooks";
 import { useAction } from "../shell/useAction";
 import { useConfirmation } from "../shell/useConfirmation";
@@ -34,6 +36,15 @@ type Restore = {
   chooseSnapshot: (snapshot: Snapshot) => void;
   applySource: (source: RestoreSource) => void;
 };
+
+/** A new phone has not been asked yet, and would show none of the restored reminders. */
+function enableRestoredReminders(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { notifications }) => {
+    await dispatch(reconcileReminders());
+    const reminders = await notifications.listScheduled();
+    if (reminders.length > 0) await dispatch(requestReminderPermission());
+  };
+}
 
 export function useRestore(): Restore {
   const t = useTranslate();
@@ -91,6 +102,7 @@ export function useRestore(): Restore {
     }
     showSaveFeedback({ text: t("backup.restore.done") });
     setState({ status: "restored" });
+    dispatch(enableRestoredReminders()).catch((error: unknown) => crashReporter.reportError(error));
   }
 
   return {

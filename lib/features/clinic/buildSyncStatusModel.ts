@@ -4,7 +4,7 @@ import type { LocalDate } from "@/lib/time/localDate";
 
 export type SyncStatus = "paused" | "upToDate" | "offline" | "retrying" | "sending";
 
-export type SyncStatusModel = { status: SyncStatus; waitingDayCount: number };
+type SyncStatusModel = { status: SyncStatus; waitingDayCount: number };
 
 type Inputs = { link: ClinicLink; queue: SyncQueue; today: LocalDate; isOnline: boolean };
 

@@ -102,7 +102,8 @@ export const backup = {
       reminders: "Reminders are set again from the restored medicines and appointments.",
       wearable: "Link the watch again in Settings to see its readings.",
       clinicPaused: "Sync with {{clinicName}} is paused until you turn it on again.",
-      clinicUnlinked: "A clinic link stays with its phone. To link this one, ask for a new code.",
+      clinicUnlinked:
+        "A clinic link is not restored. Ask for a new code, and pause sync on any old phone.",
       plan: "Premium is not in the file. On a new phone, restore the purchase in Your plan.",
     },
     confirm: {

@@ -111,7 +111,7 @@ export const privacy = {
     orphanedLink: {
       title: "The clinic may still have data",
       message:
-        "Everything on this phone is deleted. But the server no longer recognizes this phone, so the days sent to the clinic could not be erased. Ask the clinic to remove the link with code {{code}}.",
+        "Delete All Data cleared this phone. But the server no longer recognizes it, so the days sent to the clinic could not be erased. Ask the clinic to remove the link with code {{code}}.",
       action: "I’ve noted the code",
     },
   },

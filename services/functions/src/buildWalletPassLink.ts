@@ -13,7 +13,7 @@ export const serviceAccountKeySchema = z.object({
   private_key: z.string(),
 });
 
-export type WalletIssuer = { issuerId: string; key: z.infer<typeof serviceAccountKeySchema> };
+type WalletIssuer = { issuerId: string; key: z.infer<typeof serviceAccountKeySchema> };
 
 function signJwt(claims: object, privateKey: string): string {
   const content = [{ alg: "RS256", typ: "JWT" }, claims]

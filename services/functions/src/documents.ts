@@ -2,12 +2,12 @@ import { getFirestore, type DocumentReference, type Timestamp } from "firebase-a
 
 import { LINKS_COLLECTION } from "@/lib/contracts/clinicApi";
 
-export type ClinicDocument = { name: string };
+type ClinicDocument = { name: string };
 
 /** It records that it was used, and not by whom, so it can outlive Delete All Data. */
-export type ReferralCodeDocument = { clinicId: string; expiresAt: Timestamp; isUsed: boolean };
+type ReferralCodeDocument = { clinicId: string; expiresAt: Timestamp; isUsed: boolean };
 
-export type LinkDocument = { code: string; clinicId: string; active: boolean; linkedAt: Timestamp };
+type LinkDocument = { code: string; clinicId: string; active: boolean; linkedAt: Timestamp };
 
 export type AttemptsDocument = { failureCount: number; windowEndsAt: Timestamp };
 
