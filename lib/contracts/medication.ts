@@ -44,6 +44,8 @@ export const medicationSchema = z.object({
   active: z.boolean(),
   /** A dose scheduled before this instant is never missed. */
   createdAt: instantSchema,
+  /** `createdAt` on the wall clock. Dose times are wall-clock times too, in any later time zone. */
+  createdLocalTime: z.object({ date: localDateSchema, time: localTimeSchema }).optional(),
 });
 export type Medication = z.infer<typeof medicationSchema>;
 

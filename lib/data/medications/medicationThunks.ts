@@ -10,7 +10,7 @@ import type { RescheduleProposal } from "@/lib/domain/doses/intervalDoses";
 import { moveDose, type DoseMove } from "@/lib/domain/doses/phaseOperations";
 import { findCatalogEntry } from "@/lib/domain/medications/searchCatalog";
 import { getMonthKey, type LocalDate } from "@/lib/time/localDate";
-import { toInstant } from "@/lib/time/zonedTime";
+import { toInstant, toLocalDateTime } from "@/lib/time/zonedTime";
 
 import { runTransaction, updateDocument } from "../storage/runTransaction";
 import type { AppThunk } from "../store";
@@ -20,12 +20,14 @@ export type MedicationDraft = Pick<Medication, "name" | "class" | "phases">;
 
 export function addMedication(draft: MedicationDraft): AppThunk<Promise<void>> {
   return (dispatch, _getState, { clock, idGenerator }) => {
+    const now = clock.getNow();
     const medication: Medication = {
       ...draft,
       id: idGenerator.createId(),
       externalRef: findCatalogEntry(draft.name)?.genericName,
       active: true,
-      createdAt: toInstant(clock.getNow()),
+      createdAt: toInstant(now),
+      createdLocalTime: toLocalDateTime(now, clock.getTimeZone()),
     };
     return dispatch(updateDocument("medications", (medications) => [...medications, medication]));
   };

@@ -1,6 +1,6 @@
 import type { Medication } from "@/lib/contracts/medication";
 import type { LocalDate } from "@/lib/time/localDate";
-import { toLocalDate } from "@/lib/time/zonedTime";
+import { toLocalDateTime, type LocalDateTime } from "@/lib/time/zonedTime";
 
 import { endsOnOrAfter } from "./findPhase";
 
@@ -13,6 +13,10 @@ export function getMedicationStatus(medication: Medication, date: LocalDate): Me
   return medication.phases.some((phase) => endsOnOrAfter(phase, date)) ? "current" : "finished";
 }
 
+export function getCreatedLocalTime(medication: Medication, timeZone: string): LocalDateTime {
+  return medication.createdLocalTime ?? toLocalDateTime(Date.parse(medication.createdAt), timeZone);
+}
+
 export function getCreatedDate(medication: Medication, timeZone: string): LocalDate {
-  return toLocalDate(Date.parse(medication.createdAt), timeZone);
+  return getCreatedLocalTime(medication, timeZone).date;
 }

@@ -1,10 +1,11 @@
 import type { DoseEvent, Medication } from "@/lib/contracts/medication";
 import { groupBy } from "@/lib/domain/statistics/groupBy";
 import { compareChronologically, isInRange } from "@/lib/time/localDate";
-import { toInstant } from "@/lib/time/zonedTime";
+import { toEpochMs, toInstant } from "@/lib/time/zonedTime";
 
 import { getDoseKey, MISSED_AFTER_MS, type Dose } from "./Dose";
 import { findPhaseOnDate } from "./findPhase";
+import { getCreatedLocalTime } from "./getMedicationStatus";
 import { listScheduledDoses, type ScheduleQuery } from "./listScheduledDoses";
 
 export type DoseQuery = ScheduleQuery & { now: number };
@@ -23,6 +24,9 @@ function listMedicationDoses(
 ): Dose[] {
   const eventsByKey = new Map(events.map((event) => [getDoseKey(event), event]));
   const missedCutoff = toInstant(query.now - MISSED_AFTER_MS);
+  const createdAt = toInstant(
+    toEpochMs(getCreatedLocalTime(medication, query.timeZone), query.timeZone),
+  );
   const doses = events
     .filter((event) => event.status !== "pending")
     .map((event) => toStoredDose(medication, event));
@@ -34,7 +38,7 @@ function listMedicationDoses(
 
     const phase = findPhaseOnDate(medication, scheduledDose.date);
     const isMissed = scheduledDose.scheduledAt <= missedCutoff;
-    if (!phase || (isMissed && scheduledDose.scheduledAt < medication.createdAt)) continue;
+    if (!phase || (isMissed && scheduledDose.scheduledAt < createdAt)) continue;
     doses.push({
       ...identity,
       unit: phase.unit,

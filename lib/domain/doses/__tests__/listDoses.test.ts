@@ -37,6 +37,11 @@ describe("a dose scheduled before the medication was added", () => {
   test("is never missed", () => {
     expect(listDayDoses(medication, [], "21:00")).toEqual([]);
   });
+
+  test("is not missed after a flight west, where its time is later than createdAt", () => {
+    const addedInUtc = { ...medication, createdLocalTime: { date, time: "09:00" } };
+    expect(listDayDoses(addedInUtc, [], "21:00", "America/New_York")).toEqual([]);
+  });
 });
 
 test("a recorded dose stays, with its amount, when the schedule no longer has it", () => {
