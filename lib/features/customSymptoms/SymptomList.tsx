@@ -44,7 +44,7 @@ export function SymptomList({ onEdit }: { onEdit: (symptomId: string) => void })
           {activeSymptoms.map(({ id, name, type }, index) => (
             <ListRow
               key={id}
-
+              icon={type === "scale" ? "options" : "toggle"}
               title={name}
               subtitle={t(`checkIn.symptoms.types.${type}`)}
               onPress={() => onEdit(id)}
@@ -77,7 +77,8 @@ export function SymptomList({ onEdit }: { onEdit: (symptomId: string) => void })
             {archivedSymptoms.map(({ id, name }) => (
               <ListRow
                 key={id}
-
+                icon="archive"
+                tone="neutral"
                 title={name}
                 trailing={
                   <Button

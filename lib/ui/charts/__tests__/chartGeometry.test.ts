@@ -91,3 +91,9 @@ test("a band label moves to the bottom when the line runs along the top", () => 
 
   expect(box).toMatchObject({ left: 6, top: 83 });
 });
+
+test("a band label is left out when the line crosses every position", () => {
+  const { positions } = buildLine(toIndexedPoints([0, 10, 0, 10, 0, 10]));
+
+  expect(chooseLabelBox({ width: 60, height: 14 }, plot, positions)).toBeNull();
+});
