@@ -1,3 +1,5 @@
+import type { TFunction } from "i18next";
+
 import type { Role } from "@/lib/contracts/profile";
 import { CARD_LANGUAGES, type CardLanguage } from "@/lib/contracts/restroomCard";
 import { matchCardLanguage } from "@/lib/i18n/restroomCard/matchCardLanguage";
@@ -13,16 +15,15 @@ export type RestroomCardModel = {
 
 type Inputs = { chosenLanguage: string | undefined; deviceLanguageTag: string; role: Role };
 
-export function buildRestroomCardModel({
-  chosenLanguage,
-  deviceLanguageTag,
-  role,
-}: Inputs): RestroomCardModel {
+export function buildRestroomCardModel(
+  { chosenLanguage, deviceLanguageTag, role }: Inputs,
+  t: TFunction,
+): RestroomCardModel {
   const ownLanguage = matchCardLanguage(deviceLanguageTag) ?? "en";
   const language = CARD_LANGUAGES.find((tag) => tag === chosenLanguage) ?? ownLanguage;
   return {
-    card: translateCard(language, role),
-    ownCard: language === ownLanguage ? null : translateCard(ownLanguage, role),
+    card: translateCard(language, role, t),
+    ownCard: language === ownLanguage ? null : translateCard(ownLanguage, role, t),
     languages: [...new Set([ownLanguage, ...CARD_LANGUAGES])],
   };
 }

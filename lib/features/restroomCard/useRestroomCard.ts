@@ -1,9 +1,12 @@
 import { useContext, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { CardLanguage } from "@/lib/contracts/restroomCard";
 import { runTransaction } from "@/lib/data/storage/runTransaction";
 import { useAppDispatch, useDocument } from "@/lib/features/shell/storeHooks";
 import { useServices } from "@/lib/features/shell/useServices";
+import { CARD_NAMESPACE } from "@/lib/i18n/restroomCard/translateCard";
+import { i18n } from "@/lib/i18n/translate";
 import { RoleContext, useTranslate } from "@/lib/i18n/useTranslate";
 import { useSnackbar } from "@/lib/ui/Snackbar";
 
@@ -11,9 +14,12 @@ import { buildRestroomCardModel, type RestroomCardModel } from "./buildRestroomC
 
 type RestroomCard = RestroomCardModel & { chooseLanguage: (language: CardLanguage) => void };
 
+const TRANSLATION_OPTIONS = { i18n };
+
 /** Keeps the screen on while it is mounted. It needs no profile, and no working storage. */
 export function useRestroomCard(): RestroomCard {
   const t = useTranslate();
+  const { t: translateCardText } = useTranslation(CARD_NAMESPACE, TRANSLATION_OPTIONS);
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const { deviceInfo, screenWakeLock } = useServices();
@@ -35,5 +41,6 @@ export function useRestroomCard(): RestroomCard {
   }
 
   const deviceLanguageTag = deviceInfo.getLocale().languageTag;
-  return { ...buildRestroomCardModel({ chosenLanguage, deviceLanguageTag, role }), chooseLanguage };
+  const inputs = { chosenLanguage, deviceLanguageTag, role };
+  return { ...buildRestroomCardModel(inputs, translateCardText), chooseLanguage };
 }

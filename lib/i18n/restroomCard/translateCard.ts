@@ -1,10 +1,12 @@
+import type { TFunction } from "i18next";
+
 import type { Role } from "@/lib/contracts/profile";
 import { CARD_LANGUAGES, type CardLanguage } from "@/lib/contracts/restroomCard";
 import { CARD_TEXT } from "@/lib/contracts/restroomCardText";
 
 import { i18n } from "../translate";
 
-const NAMESPACE = "card";
+export const CARD_NAMESPACE = "card";
 
 export type TranslatedCard = {
   language: CardLanguage;
@@ -16,13 +18,12 @@ export type TranslatedCard = {
 };
 
 for (const language of CARD_LANGUAGES) {
-  i18n.addResourceBundle(language, NAMESPACE, CARD_TEXT[language]);
+  i18n.addResourceBundle(language, CARD_NAMESPACE, CARD_TEXT[language]);
 }
 
-/** The interface stays in English. Only the card has another language. */
-export function translateCard(language: CardLanguage, role: Role): TranslatedCard {
-  const translate = (key: string): string =>
-    i18n.t(key, { lng: language, ns: NAMESPACE, context: role });
+/** `t` is bound to `CARD_NAMESPACE`. The interface stays in English, so each call names its language. */
+export function translateCard(language: CardLanguage, role: Role, t: TFunction): TranslatedCard {
+  const translate = (key: string): string => t(key, { lng: language, context: role });
   return {
     language,
     direction: i18n.dir(language),

@@ -1,11 +1,14 @@
 import { CARD_LANGUAGES } from "@/lib/contracts/restroomCard";
 import { CARD_TEXT } from "@/lib/contracts/restroomCardText";
 
+import { i18n } from "../../translate";
 import { matchCardLanguage } from "../matchCardLanguage";
-import { translateCard } from "../translateCard";
+import { CARD_NAMESPACE, translateCard } from "../translateCard";
+
+const t = i18n.getFixedT(null, CARD_NAMESPACE);
 
 test("there are at least 20 languages, each with its own name", () => {
-  const names = CARD_LANGUAGES.map((language) => translateCard(language, "patient").name);
+  const names = CARD_LANGUAGES.map((language) => translateCard(language, "patient", t).name);
 
   expect(new Set(names).size).toBe(CARD_LANGUAGES.length);
   expect(names.length).toBeGreaterThanOrEqual(20);
@@ -15,7 +18,7 @@ test.each(CARD_LANGUAGES.filter((language) => language !== "en"))(
   "%s has every card string in both wordings, with no English fallback",
   (language) => {
     const strings = (["patient", "caregiver"] as const).flatMap((role) => {
-      const { label, headline, body } = translateCard(language, role);
+      const { label, headline, body } = translateCard(language, role, t);
       return [label, headline, body];
     });
 
@@ -29,7 +32,7 @@ test.each(CARD_LANGUAGES.filter((language) => language !== "en"))(
 
 test("Hebrew, Arabic and Persian are right-to-left", () => {
   const isRightToLeft = (language: (typeof CARD_LANGUAGES)[number]) =>
-    translateCard(language, "patient").direction === "rtl";
+    translateCard(language, "patient", t).direction === "rtl";
 
   expect(CARD_LANGUAGES.filter(isRightToLeft)).toEqual(["he", "ar", "fa"]);
 });
