@@ -22,6 +22,8 @@ function openTarget(navigation: Navigation, target: ReminderTarget): void {
     case "appointment":
       return navigation.navigate("AppointmentDetail", { appointmentId: target.appointmentId });
     case "checkIn":
+      // Watch mode is a check-in already, and closing it would discard the answers it was given.
+      if (navigation.getState().routes.at(-1)?.name === "WatchCheckIn") return;
       return navigation.popTo("Tabs", { screen: "CheckIn" });
     case "windowEnd":
       return navigation.popTo("Tabs", { screen: "Meds" });

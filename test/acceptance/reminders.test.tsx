@@ -90,6 +90,15 @@ describe("tapping a reminder", () => {
     expect(screen.getByRole("tab", { name: "Check-in" })).toBeSelected();
   });
 
+  test("leaves watch mode open", async () => {
+    const { services } = await renderApp({ reminderSettings: CHECK_IN_AT_20 });
+    await pressButton("Check in");
+    await pressButton("Watch mode");
+    services.clock.setLocalTime("2027-01-10", "20:00");
+    await pressLatestBody(services);
+    expect(screen.getByRole("heading", { name: "Watch mode" })).toBeOnTheScreen();
+  });
+
   test("opens the appointment", async () => {
     await launchFromReminder({ appointments: [REMINDED_APPOINTMENT] }, "2027-01-19", "18:00");
     expect(screen.getByText("Can the dose be lowered?")).toBeOnTheScreen();
