@@ -47,7 +47,7 @@ async function createLinkedServices() {
   return services;
 }
 
-async function reconnect(services: FakeServices) {
+async function restoreConnection(services: FakeServices) {
   act(() => services.connectivity.setOnline(true));
   await flushUpdates();
 }
@@ -119,7 +119,7 @@ test("offline days are counted, and are sent on reconnection", async () => {
   await openClinicSync(services);
   expect(screen.getByLabelText("Days waiting: 1")).toBeVisible();
 
-  await reconnect(services);
+  await restoreConnection(services);
   expect(screen.getByText("Up to date")).toBeVisible();
 });
 
@@ -168,7 +168,7 @@ test("an offline unlink says what remains, and finishes on reconnection", async 
   await pressButton("Unlink clinic");
   expect(screen.getByText(/will be erased once you’re connected/)).toBeVisible();
 
-  await reconnect(services);
+  await restoreConnection(services);
   expect(screen.getByRole("button", { name: "Agree and enter code" })).toBeVisible();
   expect(services.clinicBackend.days.size).toBe(0);
 });
@@ -201,7 +201,7 @@ test("Firebase is not started until a code is submitted", async () => {
   const { store } = await startApp(services);
   await act(() => store.dispatch(putCheckIns(buildCheckIn())));
   await act(() => services.lifecycle.runPeriodicTask());
-  await reconnect(services);
+  await restoreConnection(services);
   await pressButton(/^Restroom/);
   await pressButton("Close");
   await pressButton("Settings");

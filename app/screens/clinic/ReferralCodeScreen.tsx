@@ -13,12 +13,12 @@ import { Notice } from "@/lib/ui/Notice";
 
 export function ReferralCodeScreen({ navigation }: StackScreenProps<"ReferralCode">): ReactElement {
   const t = useTranslate();
-  const { control, isDirty, submit, failureMessage } = useReferralCodeForm();
+  const { control, isDirty, submitCode, failureMessage } = useReferralCodeForm();
   const releaseGuard = useDiscardGuard(isDirty);
   const linkClinic = useAction(
     async () => {
       // The user can go back while the request is in flight.
-      if (!(await submit()) || !navigation.isFocused()) return;
+      if (!(await submitCode()) || !navigation.isFocused()) return;
       releaseGuard();
       navigation.goBack();
     },

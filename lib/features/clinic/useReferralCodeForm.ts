@@ -16,7 +16,7 @@ type ReferralCodeForm = {
   control: Control<{ code: string }>;
   isDirty: boolean;
   /** Resolves to true once the phone has a link: the new one, or an earlier one that it missed. */
-  submit: () => Promise<boolean>;
+  submitCode: () => Promise<boolean>;
   /** Why the last attempt failed, when the code itself was not the cause. */
   failureMessage: string | undefined;
 };
@@ -51,7 +51,7 @@ export function useReferralCodeForm(): ReferralCodeForm {
     return false;
   }
 
-  async function submit(): Promise<boolean> {
+  async function submitCode(): Promise<boolean> {
     let isLinked = false;
     await handleSubmit(async ({ code }) => {
       isLinked = await redeemCode(code);
@@ -74,5 +74,5 @@ export function useReferralCodeForm(): ReferralCodeForm {
     }
   }
 
-  return { control, isDirty: formState.isDirty, submit, failureMessage: describeFailure() };
+  return { control, isDirty: formState.isDirty, submitCode, failureMessage: describeFailure() };
 }
