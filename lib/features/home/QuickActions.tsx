@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { StoolEntry } from "@/lib/contracts/checkIn";
 import { useScoredDay } from "@/lib/features/scores/useScoredDays";
@@ -8,13 +8,15 @@ import { StoolEntrySheet } from "@/lib/features/stoolLog/StoolEntrySheet";
 import { useLogStool } from "@/lib/features/stoolLog/useLogStool";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Card } from "@/lib/ui/Card";
-import type { IconName } from "@/lib/ui/Icon";
+import { Icon, type IconName } from "@/lib/ui/Icon";
 import { IconButton } from "@/lib/ui/IconButton";
 import { IconTile } from "@/lib/ui/IconTile";
 import { Column, Row } from "@/lib/ui/Layout";
 import { Text } from "@/lib/ui/Text";
 import { createStyles } from "@/lib/ui/theme/ThemeContext";
 import { Touchable } from "@/lib/ui/Touchable";
+
+const MIN_WIDTH_FOR_ICON_TILES = 384;
 
 type TileProps = {
   icon: IconName;
@@ -27,6 +29,7 @@ type TileProps = {
 
 function ActionTile({ icon, title, subtitle, onPress, children }: TileProps): ReactElement {
   const styles = useStyles();
+  const hasRoomForTile = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON_TILES;
   return (
     <Card style={styles.tile}>
       <Touchable
@@ -34,7 +37,7 @@ function ActionTile({ icon, title, subtitle, onPress, children }: TileProps): Re
         onPress={() => onPress()}
         style={styles.action}
       >
-        <IconTile icon={icon} size={32} />
+        {hasRoomForTile ? <IconTile icon={icon} size={32} /> : <Icon name={icon} color="accent" />}
         <Column gap={0} style={styles.labels}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="secondary">
