@@ -13,6 +13,7 @@ import {
   selectRangeStatus,
   selectRecords,
 } from "@/lib/data/storage/storageSelectors";
+import { getRecentEntryRange } from "@/lib/domain/checkIns/checkInDates";
 import { SYMPTOM_FREE_DRAFT } from "@/lib/domain/checkIns/checkInDraft";
 import { addDays, getMonthRange } from "@/lib/time/localDate";
 
@@ -40,6 +41,15 @@ test("hydration waits only for the months that Home shows", async () => {
     "2026-12",
     "2027-01",
   ]);
+});
+
+test("on a month's last day, hydration includes tomorrow's month, which Home reads", async () => {
+  const services = await createSeededServices();
+  services.clock.setLocalTime("2027-01-31", "09:00");
+  const store = await startStore(services);
+
+  const range = getRecentEntryRange("2027-01-31");
+  expect(selectRangeStatus(store.getState(), ["checkIns", "stoolEntries"], range)).toBe("ready");
 });
 
 test("startup then loads the current month and the three before it", async () => {

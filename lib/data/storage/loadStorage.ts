@@ -1,4 +1,4 @@
-import { getEditableRange } from "@/lib/domain/checkIns/checkInDates";
+import { getRecentEntryRange } from "@/lib/domain/checkIns/checkInDates";
 import { getRecentDoseRange } from "@/lib/domain/doses/buildMedicationStates";
 import { getComparisonWindows } from "@/lib/domain/health/compareWithBaseline";
 import { BASELINE_CHECK_IN_COUNT } from "@/lib/domain/scoring/calculateWellnessScore";
@@ -81,10 +81,11 @@ function readMissingMonths(
 /** What Home shows first. The splash screen waits for this and for nothing else. */
 function getHomeRanges(today: LocalDate): Record<CollectionName, DateRange> {
   const comparisonRange = getComparisonWindows(today).whole;
+  const entryRange = getRecentEntryRange(today);
   return {
-    checkIns: comparisonRange,
+    checkIns: { ...comparisonRange, endDate: entryRange.endDate },
     healthSamples: comparisonRange,
-    stoolEntries: getEditableRange(today),
+    stoolEntries: entryRange,
     doseEvents: getRecentDoseRange(today),
   };
 }

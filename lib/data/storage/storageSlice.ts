@@ -45,9 +45,10 @@ const initialState: StorageState = {
 };
 
 function applyValues(state: StorageState, { documents, partitions }: StoredValues): void {
+  // Immer skips a frozen value, and otherwise visits every field of every record.
+  Object.values(documents).forEach(Object.freeze);
   Object.assign(state.documents, documents);
   for (const { name, month, records } of partitions) {
-    // Immer skips a frozen array, and otherwise visits every field of every record.
     Object.assign(state.collections[name], { [month]: Object.freeze(records) });
   }
   if (state.unreadableKeys.length === 0) return;
