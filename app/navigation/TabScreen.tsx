@@ -33,7 +33,7 @@ export function TabFrame({ title, subtitle, children }: FrameProps): ReactElemen
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Row gap={8} style={styles.header}>
         <View style={styles.titles}>
-          <Text variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="secondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
           <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
