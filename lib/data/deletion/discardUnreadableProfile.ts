@@ -1,11 +1,12 @@
 import { reloadStorage } from "../storage/loadStorage";
 import { getDocumentKey } from "../storage/registry";
+import { isDocumentUnreadable } from "../storage/storageSelectors";
 import type { AppState, AppThunk } from "../store";
 
 const PROFILE_KEY = getDocumentKey("profile");
 
 export function selectIsProfileUnreadable(state: AppState): boolean {
-  return state.storage.unreadableKeys.includes(PROFILE_KEY);
+  return isDocumentUnreadable(state.storage, "profile");
 }
 
 /** Leads to onboarding, which creates a new profile beside the records that are still stored. */

@@ -5,11 +5,11 @@ import type { ReminderSources } from "@/lib/domain/reminders/planReminders";
 import { getMonthKey, listMonths, type LocalDate, type MonthKey } from "@/lib/time/localDate";
 
 import {
-  getDocumentKey,
   type CollectionName,
   type CollectionRecords,
   type DocumentName,
 } from "../storage/registry";
+import { isDocumentUnreadable } from "../storage/storageSelectors";
 import { readStoredPartition } from "../storage/storedValues";
 import type { AppThunk } from "../store";
 
@@ -35,10 +35,9 @@ function readMonth<Name extends CollectionName>(
 /** An unreadable month counts as having no records: an extra reminder is safer than none. */
 export function readReminderSources(today: LocalDate): AppThunk<Promise<ReadResult>> {
   return async (dispatch, getState) => {
-    const { documents, unreadableKeys } = getState().storage;
-    const { medications, appointments, reminderSettings } = documents;
-    const isReadable = (name: DocumentName): boolean =>
-      !unreadableKeys.includes(getDocumentKey(name));
+    const { storage } = getState();
+    const { medications, appointments, reminderSettings } = storage.documents;
+    const isReadable = (name: DocumentName): boolean => !isDocumentUnreadable(storage, name);
 
     const doseRanges = medications.flatMap((medication) => listDoseRanges(medication, today));
     const doseEvents: DoseEvent[] = [];

@@ -15,13 +15,12 @@ import type { AppThunk } from "../store";
 import {
   COLLECTION_NAMES,
   DOCUMENT_NAMES,
-  getDocumentKey,
   SCHEMA_VERSION,
   SCHEMA_VERSION_KEY,
   type CollectionName,
 } from "./registry";
 import { UnreadableDataError } from "./storageErrors";
-import { selectLoadedCheckInCount } from "./storageSelectors";
+import { isDocumentUnreadable, selectLoadedCheckInCount } from "./storageSelectors";
 import {
   storageReset,
   storageStatusChanged,
@@ -112,8 +111,7 @@ function readStorage(): AppThunk<Promise<StorageStatus>> {
     if (version > SCHEMA_VERSION) return "newerVersion";
     if (version !== SCHEMA_VERSION) return "unreadable";
     await Promise.all([dispatch(readDocuments()), dispatch(readHomeMonths())]);
-    const { unreadableKeys } = getState().storage;
-    return unreadableKeys.includes(getDocumentKey("profile")) ? "unreadable" : "ready";
+    return isDocumentUnreadable(getState().storage, "profile") ? "unreadable" : "ready";
   };
 }
 

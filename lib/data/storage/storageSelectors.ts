@@ -3,8 +3,14 @@ import { calculateSum } from "@/lib/domain/statistics/descriptiveStatistics";
 import { isInRange, listMonths, type DateRange } from "@/lib/time/localDate";
 
 import type { AppState } from "../store";
-import { getPartitionKey, type CollectionName, type CollectionRecords } from "./registry";
-import type { LoadedMonths } from "./storageSlice";
+import {
+  getDocumentKey,
+  getPartitionKey,
+  type CollectionName,
+  type CollectionRecords,
+  type DocumentName,
+} from "./registry";
+import type { LoadedMonths, StorageState } from "./storageSlice";
 
 export type RangeStatus = "loading" | "ready" | "unreadable";
 
@@ -13,6 +19,11 @@ export function selectProfile(state: AppState): Profile {
   const { profile } = state.storage.documents;
   if (!profile) throw new Error("selectProfile requires a completed onboarding: profile=null");
   return profile;
+}
+
+/** While this is true, Redux holds the document's default value, which nothing may act on. */
+export function isDocumentUnreadable(storage: StorageState, name: DocumentName): boolean {
+  return storage.unreadableKeys.includes(getDocumentKey(name));
 }
 
 /** Exact below `BASELINE_CHECK_IN_COUNT`, because startup reads older months until that count. */

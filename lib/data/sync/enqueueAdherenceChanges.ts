@@ -5,7 +5,7 @@ import { listDates, type LocalDate } from "@/lib/time/localDate";
 import { toLocalDate } from "@/lib/time/zonedTime";
 
 import { readClock } from "../clock/clockSlice";
-import { getDocumentKey } from "../storage/registry";
+import { isDocumentUnreadable } from "../storage/storageSelectors";
 import type { AppThunk } from "../store";
 import { updateLinkedQueue } from "./linkTransactions";
 
@@ -24,8 +24,8 @@ function listUnqueuedDates(
 /** Queues the days that changed with no record write, which `enqueueChangedDates` cannot see. */
 export function enqueueAdherenceChanges(link: ClinicLink): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
-    const { documents, unreadableKeys } = getState().storage;
-    if (unreadableKeys.includes(getDocumentKey("medications"))) return;
+    if (isDocumentUnreadable(getState().storage, "medications")) return;
+    const { documents } = getState().storage;
     const { now, timeZone } = readClock(clock);
     const scheduleSnapshot = { medications: documents.medications, now, timeZone };
     const dates = listUnqueuedDates(link, documents.syncQueue, scheduleSnapshot);

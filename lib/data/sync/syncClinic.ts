@@ -9,7 +9,7 @@ import type { LinkResult } from "@/lib/ports/ClinicBackend";
 import type { LocalDate } from "@/lib/time/localDate";
 
 import { readClock } from "../clock/clockSlice";
-import { getDocumentKey } from "../storage/registry";
+import { isDocumentUnreadable } from "../storage/storageSelectors";
 import type { AppState, AppThunk } from "../store";
 import { enqueueAdherenceChanges } from "./enqueueAdherenceChanges";
 import { removeLocalLink, updateLink, updateLinkedQueue } from "./linkTransactions";
@@ -18,7 +18,7 @@ import { uploadWaitingDays } from "./uploadWaitingDays";
 /** Null when there is no link, or none that sync can act on. */
 function selectSyncableLink({ storage }: AppState): ClinicLink | null {
   const link = storage.documents.clinicLink;
-  const isQueueReadable = !storage.unreadableKeys.includes(getDocumentKey("syncQueue"));
+  const isQueueReadable = !isDocumentUnreadable(storage, "syncQueue");
   return storage.status === "ready" && isQueueReadable && link?.endState !== "lost" ? link : null;
 }
 

@@ -12,9 +12,13 @@ import { toInstant } from "@/lib/time/zonedTime";
 
 import { readClock, type ClockState } from "../clock/clockSlice";
 import { loadRange } from "../storage/loadStorage";
-import { getDocumentKey, type CollectionName, type CollectionRecords } from "../storage/registry";
+import type { CollectionName, CollectionRecords } from "../storage/registry";
 import { updateDocument } from "../storage/runTransaction";
-import { selectRangeStatus, selectRecords } from "../storage/storageSelectors";
+import {
+  isDocumentUnreadable,
+  selectRangeStatus,
+  selectRecords,
+} from "../storage/storageSelectors";
 import type { AppThunk } from "../store";
 
 /** Resolves to null when a month of `range` is unreadable. */
@@ -62,10 +66,10 @@ function loadTipInput({ today, now, timeZone }: ClockState): AppThunk<Promise<Ti
 export function chooseDailyTip(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const reading = readClock(clock);
-    const { documents, unreadableKeys } = getState().storage;
+    const { storage } = getState();
     // Unreadable tips hide which ones were dismissed.
-    if (unreadableKeys.includes(getDocumentKey("tips"))) return;
-    if (findShownTip(documents.tips, reading.today)) return;
+    if (isDocumentUnreadable(storage, "tips")) return;
+    if (findShownTip(storage.documents.tips, reading.today)) return;
 
     const input = await dispatch(loadTipInput(reading));
     const tip = input && chooseTip(evaluateTipRules(input), getState().storage.documents.tips);

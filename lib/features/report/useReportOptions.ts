@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { Appointment } from "@/lib/contracts/records";
 import { SECTION_DOCUMENTS } from "@/lib/data/reports/loadReportSource";
-import { getDocumentKey } from "@/lib/data/storage/registry";
+import { isDocumentUnreadable } from "@/lib/data/storage/storageSelectors";
 import type { StorageState } from "@/lib/data/storage/storageSlice";
 import {
   findLastVisit,
@@ -40,11 +40,11 @@ export type ReportOptions = {
 
 /** Leaves out a section whose feature is not in use. One that is unreadable stays, and fails. */
 function listAvailableSections(
-  { documents, unreadableKeys }: StorageState,
+  storage: StorageState,
   appointment: Appointment | null,
   today: LocalDate,
 ): ReportSection[] {
-  const { customSymptoms, medications, labReports, wearableLink } = documents;
+  const { customSymptoms, medications, labReports, wearableLink } = storage.documents;
   const isInUse: Partial<Record<ReportSection, boolean>> = {
     questions: Boolean(appointment?.questions.length),
     customSymptoms: customSymptoms.length > 0,
@@ -56,7 +56,7 @@ function listAvailableSections(
   };
   return REPORT_SECTIONS.filter((section) => {
     const name = SECTION_DOCUMENTS[section];
-    return !name || isInUse[section] || unreadableKeys.includes(getDocumentKey(name));
+    return !name || isInUse[section] || isDocumentUnreadable(storage, name);
   });
 }
 

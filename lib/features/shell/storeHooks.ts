@@ -2,7 +2,8 @@ import { createContext, useContext } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import type { Profile } from "@/lib/contracts/profile";
-import { getDocumentKey, type DocumentName, type Documents } from "@/lib/data/storage/registry";
+import type { DocumentName, Documents } from "@/lib/data/storage/registry";
+import { isDocumentUnreadable } from "@/lib/data/storage/storageSelectors";
 import type { AppDispatch, AppState } from "@/lib/data/store";
 import type { LocalDate } from "@/lib/time/localDate";
 
@@ -15,7 +16,7 @@ export function useDocument<Name extends DocumentName>(name: Name): Documents[Na
 
 /** While this is true, `useDocument` returns the default value, which a screen must not show. */
 export function useIsDocumentUnreadable(name: DocumentName): boolean {
-  return useAppSelector((state) => state.storage.unreadableKeys.includes(getDocumentKey(name)));
+  return useAppSelector((state) => isDocumentUnreadable(state.storage, name));
 }
 
 /** A context, so that screens unmount before they can see the profile that a deletion removed. */
