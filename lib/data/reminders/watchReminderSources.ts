@@ -1,4 +1,5 @@
 import type { AppState, AppStore } from "../store";
+import { watchStore } from "../watchStore";
 
 function selectWatchedValues({ storage, clock }: AppState): unknown[] {
   const { profile, medications, appointments, reminderSettings } = storage.documents;
@@ -17,11 +18,5 @@ function selectWatchedValues({ storage, clock }: AppState): unknown[] {
 
 /** Calls `listener` after each change of the store that can change a reminder. */
 export function watchReminderSources(store: AppStore, listener: () => void): void {
-  let previousValues = selectWatchedValues(store.getState());
-  store.subscribe(() => {
-    const values = selectWatchedValues(store.getState());
-    if (values.every((value, index) => value === previousValues[index])) return;
-    previousValues = values;
-    listener();
-  });
+  watchStore(store, selectWatchedValues, listener);
 }

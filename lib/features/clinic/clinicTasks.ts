@@ -1,7 +1,6 @@
-import { shallowEqual } from "react-redux";
-
 import type { AppState } from "@/lib/data/store";
 import { syncClinic } from "@/lib/data/sync/syncClinic";
+import { watchStore } from "@/lib/data/watchStore";
 import type { AppRuntime, FeatureTasks } from "@/lib/features/shell/FeatureTasks";
 
 /** The clock changes each minute in the foreground, which is what ends a backoff. */
@@ -18,13 +17,7 @@ function registerHandlers({ store, services }: AppRuntime): void {
       .catch((error: unknown) => services.crashReporter.reportError(error));
   }
 
-  let previousInputs = selectSyncInputs(store.getState());
-  store.subscribe(() => {
-    const inputs = selectSyncInputs(store.getState());
-    if (shallowEqual(inputs, previousInputs)) return;
-    previousInputs = inputs;
-    startSync(false);
-  });
+  watchStore(store, selectSyncInputs, () => startSync(false));
   services.connectivity.addChangeListener((isOnline) => {
     if (isOnline) startSync(true);
   });
