@@ -1,5 +1,5 @@
 import { refreshClock } from "@/lib/data/clock/refreshClock";
-import { hydrateStorage } from "@/lib/data/storage/loadStorage";
+import { hydrateStorage, loadStartupMonths } from "@/lib/data/storage/loadStorage";
 import { createAppStore } from "@/lib/data/store";
 import { billingTasks } from "@/lib/features/billing/billingTasks";
 import { clinicTasks } from "@/lib/features/clinic/clinicTasks";
@@ -29,6 +29,7 @@ export async function runFeatureTasks(
   await hydration;
   await store.dispatch(refreshClock());
   if (store.getState().storage.status !== "ready") return;
+  await store.dispatch(loadStartupMonths());
   const thunks = FEATURE_TASKS.flatMap((tasks) => tasks[trigger]?.() ?? []);
   for (const result of await Promise.allSettled(thunks.map((thunk) => store.dispatch(thunk)))) {
     if (result.status === "rejected") services.crashReporter.reportError(result.reason);

@@ -1,7 +1,7 @@
 import { CheckInDateError, deleteCheckIn, saveCheckIn } from "@/lib/data/checkIns/checkInThunks";
 import { logStool } from "@/lib/data/checkIns/stoolEntryThunks";
 import { refreshClock } from "@/lib/data/clock/refreshClock";
-import { loadRange } from "@/lib/data/storage/loadStorage";
+import { loadRange, loadStartupMonths } from "@/lib/data/storage/loadStorage";
 import { updateDocument } from "@/lib/data/storage/runTransaction";
 import {
   UnreadableDataError,
@@ -55,7 +55,7 @@ test("on a month's last day, hydration includes tomorrow's month, which Home rea
 test("startup then loads the current month and the three before it", async () => {
   const store = await startStore(await createSeededServices({ checkIns: buildDailyCheckIns(400) }));
 
-  await store.dispatch(refreshClock());
+  await store.dispatch(loadStartupMonths());
 
   expect(Object.keys(store.getState().storage.collections.checkIns).sort()).toEqual([
     "2026-10",
