@@ -15,8 +15,8 @@ import { useTranslate } from "@/lib/i18n/useTranslate";
 import type { LocalDate } from "@/lib/time/localDate";
 import { Card } from "@/lib/ui/Card";
 import { Chip } from "@/lib/ui/Chip";
+import { ChipGroup } from "@/lib/ui/ChipGroup";
 import { Field } from "@/lib/ui/Field";
-import { Row } from "@/lib/ui/Layout";
 
 import type { DoseControl } from "./useDoseForm";
 
@@ -66,7 +66,7 @@ export function DoseFields({ control, state, dose, minDate, maxDate }: Props): R
             lastSite && t("medications.dose.lastSite", { site: t(`medications.sites.${lastSite}`) })
           }
         >
-          <Row role="radiogroup" isWrapping gap={0} style={{ columnGap: 8 }}>
+          <ChipGroup role="radiogroup">
             {INJECTION_SITES.map((value) => (
               <Chip
                 key={value}
@@ -76,7 +76,7 @@ export function DoseFields({ control, state, dose, minDate, maxDate }: Props): R
                 onPress={() => site.onChange(site.value === value ? null : value)}
               />
             ))}
-          </Row>
+          </ChipGroup>
         </Field>
       )}
     </Card>

@@ -4,8 +4,8 @@ import { useController } from "react-hook-form";
 import { medicationClassSchema } from "@/lib/contracts/medication";
 import { useTranslate } from "@/lib/i18n/useTranslate";
 import { Chip } from "@/lib/ui/Chip";
+import { ChipGroup } from "@/lib/ui/ChipGroup";
 import { Field } from "@/lib/ui/Field";
-import { Row } from "@/lib/ui/Layout";
 
 import type { MedicationControl } from "./MedicationValues";
 import { OptionCard } from "./OptionCard";
@@ -25,7 +25,7 @@ export function ClassCard({ control }: { control: MedicationControl }): ReactEle
       onChange={(isEnabled) => field.onChange(isEnabled ? "biologic" : "other")}
     >
       <Field label={t("medications.editor.class")}>
-        <Row role="radiogroup" isWrapping gap={0} style={{ columnGap: 8 }}>
+        <ChipGroup role="radiogroup">
           {OTHER_CLASSES.map((value) => (
             <Chip
               key={value}
@@ -35,7 +35,7 @@ export function ClassCard({ control }: { control: MedicationControl }): ReactEle
               onPress={() => field.onChange(value)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Field>
     </OptionCard>
   );
